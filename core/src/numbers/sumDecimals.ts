@@ -1,0 +1,6 @@
+import Big from 'big.js';
+
+/** Sums in decimal, so that typed values such as 0.1 + 0.2 + 0.2 reach an exact half and round correctly. */
+export function sumDecimals(values: number[]): number {
+  return values.reduce((total, value) => total.plus(value), new Big(0)).toNumber();
+}
