@@ -1,6 +1,9 @@
 import { addDays } from 'date-fns/addDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { endOfWeek } from 'date-fns/endOfWeek';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfWeek } from 'date-fns/startOfWeek';
 
 /** `YYYY-MM-DD`. It has no time zone, so it names the same day on every device. */
 export type CalendarDate = string;
@@ -41,4 +44,13 @@ export function getMonthOfDate(date: CalendarDate): string {
 
 export function getYearRange(year: number): DateRange {
   return { from: `${year}-01-01`, to: `${year}-12-31` };
+}
+
+export function getMonthRange(date: CalendarDate): DateRange {
+  return { from: `${getMonthOfDate(date)}-01`, to: toCalendarDate(endOfMonth(parseISO(date))) };
+}
+
+/** Sunday to Saturday, as in the US, whatever the app's language. */
+export function getWeekRange(date: CalendarDate): DateRange {
+  return { from: toCalendarDate(startOfWeek(parseISO(date))), to: toCalendarDate(endOfWeek(parseISO(date))) };
 }

@@ -2,7 +2,7 @@ import { endOfQuarter } from 'date-fns/endOfQuarter';
 import { getQuarter } from 'date-fns/getQuarter';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
-import { toCalendarDate, type CalendarDate, type DateRange } from './calendarDate';
+import { addCalendarDays, toCalendarDate, type CalendarDate, type DateRange } from './calendarDate';
 
 export const quarterSchema = z.string().regex(/^\d{4}-Q[1-4]$/);
 
@@ -27,4 +27,8 @@ export function getQuarterRange(quarter: Quarter): DateRange {
   const { year, quarterNumber } = splitQuarter(quarter);
   const firstDay = new Date(year, (quarterNumber - 1) * 3, 1);
   return { from: toCalendarDate(firstDay), to: toCalendarDate(endOfQuarter(firstDay)) };
+}
+
+export function getPreviousQuarter(quarter: Quarter): Quarter {
+  return getQuarterOfDate(addCalendarDays(getQuarterRange(quarter).from, -1));
 }

@@ -1,4 +1,4 @@
-import type Big from 'big.js';
+import Big from 'big.js';
 import { parseDecimal, type SeparatorRule } from '../numbers/parseDecimal';
 import { FuelCardRowError } from './errors';
 import type { RawPurchase } from './layouts';

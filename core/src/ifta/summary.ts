@@ -1,8 +1,8 @@
 import Big from 'big.js';
+import type { Quarter } from '../calendar/quarter';
 import { formatCsv, type CsvCell } from '../csv/formatCsv';
 import { isIftaMember, type Jurisdiction } from '../jurisdictions/codes';
 import { JURISDICTION_NAMES } from '../jurisdictions/names';
-import type { Quarter } from '../calendar/quarter';
 import {
   groupActivityByJurisdiction,
   isUncountedFuel,

@@ -1,5 +1,5 @@
 // Schemas that convert the text of a form field to a number. Blank text becomes `null`.
-import type Big from 'big.js';
+import Big from 'big.js';
 import { z } from 'zod';
 import { centsSchema } from '../records/fields';
 import { odometerSchema } from '../records/shift';
@@ -49,3 +49,13 @@ export const milesTextSchema = createDecimalTextSchema(MILE_UNIT, classifyWholeN
 
 /** Pipe a text schema into this one to reject a blank field. */
 export const requiredNumberSchema = z.number('required');
+
+/** The text that an editor starts with. Parsing it gives back the same cents. */
+export function formatAmountText(cents: number): string {
+  return (cents / 100).toFixed(cents % 100 === 0 ? 0 : 2);
+}
+
+/** Rounded to the one decimal that screens show. */
+export function formatMilesText(miles: number | null): string {
+  return miles === null ? '' : String(Math.round(miles * 10) / 10);
+}

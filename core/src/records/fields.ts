@@ -30,3 +30,5 @@ export const nameSchema = z
   .refine(isStorableText, 'text_invalid');
 export const requiredNameSchema = nameSchema.min(1, 'required');
 export const noteSchema = z.string().max(MAX_NOTE_LENGTH, 'note_too_long').refine(isStorableText, 'text_invalid');
+/** Converts the text of an optional form field: blank becomes `null`. */
+export const optionalNameTextSchema = nameSchema.transform((text) => text || null);

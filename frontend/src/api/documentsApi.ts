@@ -1,0 +1,5 @@
+import { uploadFile, type SendRequest } from './httpClient';
+
+export async function postDocumentImport(send: SendRequest, filePart: Blob): Promise<void> {
+  await uploadFile(send, '/documents/import', filePart);
+}
