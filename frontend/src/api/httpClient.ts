@@ -27,7 +27,7 @@ export function isRefusal(error: unknown): error is ApiError & { code: string } 
   );
 }
 
-export function createHttpClient({ apiUrl, httpAdapter }: Device): SendRequest {
+export function createHttpClient({ apiUrl, httpAdapter }: Pick<Device, 'apiUrl' | 'httpAdapter'>): SendRequest {
   // No default Content-Type: a JSON one would make axios serialize uploads as JSON.
   const axios = createAxios({ baseURL: apiUrl, adapter: httpAdapter, timeout: REQUEST_TIMEOUT_MS });
 
