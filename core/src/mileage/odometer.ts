@@ -34,6 +34,8 @@ interface OdometerResult {
   dropReasons: DropReason[];
   /** Over a mile was estimated as a straight line after more than 10 minutes without a fix. */
   hasGap: boolean;
+  /** The anchor moved over a mile without credit. */
+  hasJump: boolean;
 }
 
 export function createOdometerState(trackingSince: number): OdometerState {
@@ -64,7 +66,7 @@ function splitSegment(from: Fix, to: Fix, distanceM: number): CountedPoint[] {
 
 export function advanceOdometer(previousState: OdometerState, fixes: Fix[], nowMs: number): OdometerResult {
   const state = { ...previousState };
-  const result: OdometerResult = { state, points: [], dropReasons: [], hasGap: false };
+  const result: OdometerResult = { state, points: [], dropReasons: [], hasGap: false, hasJump: false };
 
   for (const fix of [...fixes].sort((first, second) => first.at - second.at)) {
     const { anchor, lastPlausibleFix, trackingSince, lastFixAt } = state;
@@ -86,6 +88,7 @@ export function advanceOdometer(previousState: OdometerState, fixes: Fix[], nowM
 
     // Consecutive outliers mean that the anchor was the wrong one, so it moves without credit.
     if (!anchor || isOutlier) {
+      if (anchor && getDistanceM(anchor, fix) > METRES_PER_MILE) result.hasJump = true;
       state.anchor = fix;
       result.points.push({ ...fix, miles: 0 });
       continue;

@@ -3,9 +3,9 @@ import 'intl-pluralrules';
 import { JURISDICTION_NAMES } from '@hubmile/core/jurisdictions/names';
 import { createInstance, type i18n as I18n } from 'i18next';
 import { getFormatters } from './formatters';
-import en from './locales/en.json';
-import es from './locales/es.json';
-import ru from './locales/ru.json';
+import en from './locales/en.json' with { type: 'json' };
+import es from './locales/es.json' with { type: 'json' };
+import ru from './locales/ru.json' with { type: 'json' };
 
 const RESOURCES = {
   en: { translation: { ...en, jurisdictions: JURISDICTION_NAMES } },

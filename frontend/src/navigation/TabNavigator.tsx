@@ -38,7 +38,13 @@ export function TabNavigator() {
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { ...TYPOGRAPHY.badge, lineHeight: 16 },
+        tabBarLabelStyle: {
+          ...TYPOGRAPHY.badge,
+          fontFamily: 'System',
+          lineHeight: 16,
+          marginHorizontal: -SPACING.tiny,
+          maxWidth: '120%',
+        },
         tabBarStyle: { height: SIZES.tabBar + insets.bottom, paddingTop: SPACING.tiny },
       }}
     >

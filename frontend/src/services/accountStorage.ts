@@ -1,5 +1,5 @@
 import { createDatabase, type Database } from '../db/database';
-import accountMigrations from '../db/migrations/account.json';
+import accountMigrations from '../db/migrations/account.json' with { type: 'json' };
 import { createRecordWriter, type RecordWriter } from '../db/recordWriter';
 import type { Device } from '../device/device';
 

@@ -3,7 +3,7 @@ import type { i18n as I18n } from 'i18next';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { createDatabase } from '../db/database';
-import deviceMigrations from '../db/migrations/device.json';
+import deviceMigrations from '../db/migrations/device.json' with { type: 'json' };
 import { defineStoredValue } from '../db/storedValue';
 import type { Device } from '../device/device';
 

@@ -12,6 +12,8 @@ const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
   danger: 'alert-circle',
 };
 
+const MAX_INLINE_MESSAGE_LENGTH = 80;
+
 interface BannerProps {
   tone: Tone;
   message: string;
@@ -27,7 +29,7 @@ export function Banner({ tone, message, icon, action }: BannerProps) {
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}
     >
-      <View style={styles.message}>
+      <View style={[styles.message, message.length > MAX_INLINE_MESSAGE_LENGTH && styles.fullWidth]}>
         <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-circle'} color={tone} />
         <AppText variant="hint" color={tone} grows>
           {message}
@@ -62,5 +64,6 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: SPACING.gap,
   },
+  fullWidth: { flexBasis: '100%' },
   action: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center' },
 });

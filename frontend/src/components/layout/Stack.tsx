@@ -9,7 +9,8 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 'gap', align, justify, grows, style, ...props }: StackProps) {
-  const layout: ViewStyle = { gap: gap === 'none' ? 0 : SPACING[gap], alignItems: align, justifyContent: justify };
+  const gapSize = gap === 'none' ? 0 : SPACING[gap];
+  const layout: ViewStyle = { rowGap: gapSize, columnGap: gapSize, alignItems: align, justifyContent: justify };
   return <View style={[layout, grows && { flex: 1 }, style]} {...props} />;
 }
 

@@ -13,13 +13,14 @@ interface MapLabel {
   y: number;
 }
 
-/** Places each label on the sample nearest the middle of its jurisdiction's visible part. */
-function placeLabels(samples: MapLabel[]): MapLabel[] {
+/** Places each label in the middle of its jurisdiction's visible part or, if that is outside it, on the nearest sample. */
+function placeLabels(samples: MapLabel[], samplePoint: (x: number, y: number) => MapLabel[]): MapLabel[] {
   return Object.values(groupBy(samples, (sample) => sample.jurisdiction))
     .filter((group) => group.length >= MIN_SAMPLES_FOR_LABEL)
     .flatMap((group) => {
       const [meanX, meanY] = [meanBy(group, ({ x }) => x), meanBy(group, ({ y }) => y)];
-      return minBy(group, ({ x, y }) => Math.hypot(x - meanX, y - meanY)) ?? [];
+      const middle = samplePoint(meanX, meanY).filter(({ jurisdiction }) => jurisdiction === group[0]?.jurisdiction);
+      return minBy([...middle, ...group], ({ x, y }) => Math.hypot(x - meanX, y - meanY)) ?? [];
     });
 }
 
@@ -38,13 +39,12 @@ export function buildMapBackground(index: BoundaryIndex, bounds: BoundingBox, si
 
   const listOffsets = (length: number) =>
     range(SAMPLE_SPACING_PX / 2, length - SAMPLE_SPACING_PX / 2, SAMPLE_SPACING_PX);
-  const samples = listOffsets(size.width).flatMap((x) =>
-    listOffsets(size.height).flatMap((y) => {
-      const { lat, lng } = unprojectPoint(x, y);
-      const jurisdiction = findContainingJurisdiction(index, [lng, lat]);
-      return jurisdiction ? { jurisdiction, x, y } : [];
-    }),
-  );
+  function samplePoint(x: number, y: number): MapLabel[] {
+    const { lat, lng } = unprojectPoint(x, y);
+    const jurisdiction = findContainingJurisdiction(index, [lng, lat]);
+    return jurisdiction ? [{ jurisdiction, x, y }] : [];
+  }
+  const samples = listOffsets(size.width).flatMap((x) => listOffsets(size.height).flatMap((y) => samplePoint(x, y)));
   // The most accurate outlines are drawn last, on top.
-  return { shapes: shapes.reverse(), labels: placeLabels(samples) };
+  return { shapes: shapes.reverse(), labels: placeLabels(samples, samplePoint) };
 }

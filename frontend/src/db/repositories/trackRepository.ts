@@ -65,7 +65,8 @@ export async function sampleRouteLegs(db: Executor, shiftId: string, maxPoints: 
     if (miles === 0) legs.push([]);
     legs.at(-1)?.push({ lat, lng });
   }
-  return legs;
+  // An earlier leg of one point is an outlier or a stop, and would only widen the map.
+  return legs.filter((leg) => leg.length > 1 || leg === legs.at(-1));
 }
 
 export async function findLastTrackPoint(db: Executor, shiftId: string): Promise<TrackPoint | undefined> {

@@ -81,7 +81,7 @@ export function MonthlyColumns({ columns }: { columns: MonthColumn[] }) {
 
 const styles = StyleSheet.create({
   swatch: { width: 10, height: 10, borderRadius: 3 },
-  pair: { height: CHART_HEIGHT, gap: 1 },
+  pair: { height: CHART_HEIGHT, columnGap: 1 },
   dimmed: { opacity: 0.35 },
   column: { flex: 1, minHeight: 1, borderTopLeftRadius: 3, borderTopRightRadius: 3 },
 });

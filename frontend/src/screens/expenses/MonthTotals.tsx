@@ -59,6 +59,6 @@ export function MonthTotals({ month, totals, isHero }: { month: string; totals: 
 
 const useStyles = createStyleHook((colors) => ({
   categories: { columnGap: 20 },
-  segments: { gap: 3 },
+  segments: { columnGap: 3 },
   segment: { minWidth: 4, height: 8, borderRadius: 4, backgroundColor: colors.onPrimary },
 }));

@@ -14,6 +14,7 @@ import { LoadField } from '../../components/records/LoadField';
 import type { LocationRefusal } from '../../device/location';
 import { useConfirmation, useServices } from '../../hooks/useApp';
 import { useLocale } from '../../hooks/useLocale';
+import { SPACING } from '../../theme/tokens';
 import { LocationRefusalBanner } from './LocationRefusalBanner';
 
 const formSchema = z.object({
@@ -51,7 +52,7 @@ export function StartShiftCard({ lastUnitNumber }: { lastUnitNumber: string }) {
   });
 
   return (
-    <Card>
+    <Card style={{ paddingBottom: SPACING.tiny }}>
       <Grid minColumnWidth={110}>
         <FormTextField
           control={control}

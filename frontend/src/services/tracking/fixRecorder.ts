@@ -21,17 +21,19 @@ export function createFixRecorder({
   // The system never delivers a batch twice, so fixes that could not be stored are retried with the next one.
   let unsavedFixes: Fix[] = [];
 
-  async function storeFixes(fixes: Fix[]): Promise<void> {
-    unsavedFixes = [...unsavedFixes.slice(-MAX_UNSAVED_FIXES), ...fixes];
-    if (unsavedFixes.length === 0) return;
-    const outcome = await runTransaction((transaction) => recordBatch(transaction, unsavedFixes));
-    unsavedFixes = [];
+  /** Stores every batch that has arrived so far in one transaction, so a slow disk never builds a backlog. */
+  async function storeUnsavedFixes(): Promise<void> {
+    const fixes = unsavedFixes;
+    if (fixes.length === 0) return;
+    const outcome = await runTransaction((transaction) => recordBatch(transaction, fixes));
+    unsavedFixes = unsavedFixes.slice(fixes.length);
     if (outcome?.needsLookup) await lookUpJurisdictions();
     if (outcome) await reminders.handleFix(outcome.latestFix);
     health.setState({ hasStorageFailed: false });
   }
 
   async function handleStorageFailure(error: unknown): Promise<void> {
+    unsavedFixes = unsavedFixes.slice(-MAX_UNSAVED_FIXES);
     if (health.getState().hasStorageFailed) return;
     health.setState({ hasStorageFailed: true });
     reportUnexpectedError(device, error);
@@ -39,7 +41,8 @@ export function createFixRecorder({
   }
 
   function recordFixes(fixes: Fix[]): Promise<void> {
-    return enqueue(() => storeFixes(fixes).catch(handleStorageFailure));
+    unsavedFixes = [...unsavedFixes, ...fixes];
+    return enqueue(() => storeUnsavedFixes().catch(handleStorageFailure));
   }
 
   async function isLastFixStale(): Promise<boolean> {

@@ -1,0 +1,119 @@
+import { readFile } from 'node:fs/promises';
+import { expect, type Page } from '@playwright/test';
+import { RECEIPT_BYTES } from '../../support/api';
+
+export type Phone = ReturnType<typeof createPhone>;
+type Name = string | RegExp;
+
+/** Operates the app as a user does. Role locators skip inactive screens, which stay in the DOM. */
+export function createPhone(page: Page) {
+  /** The innermost open dialog, or else the active screen. */
+  const view = page.getByRole('main').or(page.locator('[aria-modal]')).last();
+  const panel = page.getByRole('complementary', { name: 'Simulator' });
+
+  async function operatePanel(operate: () => Promise<unknown>) {
+    const handle = panel.getByRole('button', { name: /^Simulator/ });
+    await handle.click();
+    await operate();
+    await handle.click();
+  }
+
+  const phone = {
+    page,
+    view,
+    getButton: (name: Name) => view.getByRole('button', { name, exact: true }),
+    getField: (name: Name) => view.getByRole('textbox', { name, exact: true }),
+    getFigure: (name: Name) => view.getByRole('group', { name, exact: true }),
+    tapButton: (name: Name) => phone.getButton(name).first().click(),
+    chooseOption: (name: Name) => view.getByRole('radio', { name, exact: true }).first().click(),
+    toggleSwitch: (name: Name) => view.getByRole('switch', { name }).click(),
+    openTab: (name: string) => page.getByRole('tab', { name }).click(),
+    expectText: (text: Name) => expect(view).toContainText(text),
+
+    async tapButtons(...names: Name[]) {
+      for (const name of names) await phone.tapButton(name);
+    },
+
+    async fillFields(values: Record<string, string>) {
+      for (const [name, text] of Object.entries(values)) await phone.getField(name).fill(text);
+    },
+
+    async selectOption(fieldLabel: string, option: Name) {
+      await phone.tapButton(new RegExp(`^${fieldLabel}:`));
+      await phone.chooseOption(option);
+    },
+
+    async pickDate(fieldLabel: string, value: string) {
+      await phone.tapButton(new RegExp(`^${fieldLabel}:`));
+      await view.locator('input').fill(value);
+      await phone.tapButton('Done');
+    },
+
+    async pickFile(
+      buttonName: Name,
+      name: string,
+      content: Uint8Array | string,
+      mimeType = 'application/octet-stream',
+    ) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), phone.tapButton(buttonName)]);
+      await chooser.setFiles({ name, mimeType, buffer: Buffer.from(content) });
+    },
+
+    attachReceipt: (buttonName = 'Gallery') => phone.pickFile(buttonName, 'receipt.png', RECEIPT_BYTES, 'image/png'),
+
+    /** Taps a button that opens the share sheet, and returns the shared file. */
+    async readSharedFile(buttonName: Name) {
+      const [download] = await Promise.all([page.waitForEvent('download'), phone.tapButton(buttonName)]);
+      return readFile(await download.path());
+    },
+
+    async signIn({ credentials }) {
+      await phone.fillFields({ 'E-mail': credentials.email, Password: credentials.password });
+      await phone.tapButton('Sign in');
+      await expect(page.getByRole('tablist')).toBeVisible();
+    },
+
+    async startShift() {
+      await phone.tapButtons('Start Shift', 'Continue');
+      await expect(phone.getButton('Pause')).toBeVisible();
+    },
+
+    async endShift() {
+      await phone.tapButton('End Shift');
+      await page.getByRole('dialog').getByRole('button', { name: 'End Shift' }).click();
+      await phone.expectText('Total miles');
+    },
+
+    async syncNow() {
+      await phone.openTab('More');
+      await phone.tapButtons(/@example\.com/, 'Sync now');
+      await expect(phone.getButton('Sync now')).toHaveAttribute('aria-busy', 'false');
+      await expect(phone.getFigure('Not sent yet: 0')).toBeVisible();
+      await phone.tapButton('Back');
+    },
+
+    setSimulatorOption: (label: string, isChecked = true) =>
+      operatePanel(() => panel.getByLabel(label, { exact: true }).setChecked(isChecked)),
+    tapSimulatorButtons: (...names: Name[]) =>
+      operatePanel(async () => {
+        for (const name of names) await panel.getByRole('button', { name }).first().click();
+      }),
+    waitUntilParked: () => expect(panel.locator('output')).toContainText('Parked', { timeout: 60_000 }),
+
+    async driveRoute(name: Name) {
+      await phone.setSimulatorOption('1200×');
+      await phone.tapSimulatorButtons(name);
+      await phone.waitUntilParked();
+    },
+
+    /** The number of files in the stand-in for the documents directory. */
+    countStoredFiles: () =>
+      page.evaluate(async () => {
+        const getResult = (request: IDBRequest) =>
+          new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+        const database = await getResult(indexedDB.open('keyval-store'));
+        return getResult(database.transaction('keyval').objectStore('keyval').count());
+      }),
+  };
+  return phone;
+}
