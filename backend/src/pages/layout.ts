@@ -15,7 +15,7 @@ const STYLESHEET = `
   @media (prefers-color-scheme: dark) { :root { ${formatColorVariables(DARK_COLORS)} } }
   * { box-sizing: border-box }
   body { max-width: 560px; margin: 0 auto; padding: 16px; background: var(--page); color: var(--textSecondary);
-    font: 16px/1.5 system-ui, Roboto, sans-serif; overflow-wrap: break-word }
+    font: 16px/1.5 -apple-system, Roboto, system-ui, sans-serif; overflow-wrap: break-word }
   header, nav { display: flex; flex-wrap: wrap; align-items: center; gap: 6px }
   header svg { width: 32px; height: 32px }
   header b { flex: 1; font-size: 18px; font-weight: 900; color: var(--text) }

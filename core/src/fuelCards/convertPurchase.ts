@@ -67,7 +67,8 @@ export function convertPurchase(purchase: RawPurchase, { parseDate, parseNumber 
     date,
     amountCents: readAmountCents(purchase, parseNumber),
     vendor: purchase.vendor,
-    unitNumber: purchase.unit || null,
+    // A spreadsheet may rewrite unit 101 as 101.0.
+    unitNumber: purchase.unit.replace(/[.,]0+$/, '') || null,
   });
   if (!data) throw new FuelCardRowError('out_of_range');
   return data;

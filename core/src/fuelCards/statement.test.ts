@@ -81,6 +81,7 @@ describe('a file saved again by a spreadsheet', () => {
     ['day-first dates', EFS_FILE.replace(/2026-08-(\d+)/g, '$1.08.2026 14:05')],
     ['month names', EFS_FILE.replace(/2026-08-(\d+)/g, '"Aug $1, 2026"')],
     ['serial dates', EFS_FILE.replaceAll('2026-08-03', '46237').replaceAll('2026-08-14', '46248')],
+    ['a unit number with a decimal point', EFS_FILE.replaceAll(',7,', ',7.0,')],
     ['a repeated header', [EFS_HEADER, EFS_ROWS[0], EFS_HEADER, ...EFS_ROWS.slice(1)].join('\n')],
   ])('gives the same ids with %s', (_name, text) => {
     expect(listIds(text)).toEqual(listIds(EFS_FILE));

@@ -1,12 +1,21 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { RECEIPT_BYTES } from '../../support/api';
+import type { TestServer } from '../../support/testServer';
 
 export type Phone = ReturnType<typeof createPhone>;
 type Name = string | RegExp;
 
 /** Operates the app as a user does. Role locators skip inactive screens, which stay in the DOM. */
-export function createPhone(page: Page) {
+export function createPhone(page: Page, server: TestServer) {
+  let consoleMessages: string[] = [];
+  page.on('pageerror', (error) => consoleMessages.push(error.message));
+  page.on('console', (message) => {
+    // The browser itself logs each 4xx response and failed request.
+    const isFromApp = !message.text().startsWith('Failed to load resource');
+    if (isFromApp && ['warning', 'error'].includes(message.type())) consoleMessages.push(message.text());
+  });
+
   /** The innermost open dialog, or else the active screen. */
   const view = page.getByRole('main').or(page.locator('[aria-modal]')).last();
   const panel = page.getByRole('complementary', { name: 'Simulator' });
@@ -29,6 +38,13 @@ export function createPhone(page: Page) {
     toggleSwitch: (name: Name) => view.getByRole('switch', { name }).click(),
     openTab: (name: string) => page.getByRole('tab', { name }).click(),
     expectText: (text: Name) => expect(view).toContainText(text),
+
+    confirmDialog: (name: string) => page.locator('[aria-modal]').getByRole('button', { name, exact: true }).click(),
+    getConsoleMessages: () => consoleMessages,
+
+    ignoreConsoleMessages(pattern: RegExp) {
+      consoleMessages = consoleMessages.filter((message) => !pattern.test(message));
+    },
 
     async tapButtons(...names: Name[]) {
       for (const name of names) await phone.tapButton(name);
@@ -73,6 +89,33 @@ export function createPhone(page: Page) {
       await expect(page.getByRole('tablist')).toBeVisible();
     },
 
+    async signInAsNewUser() {
+      const user = await server.signUp();
+      await phone.signIn(user);
+      await phone.expectText('No shifts yet');
+      return user;
+    },
+
+    async openQuarter(year: string, quarterLabel: string) {
+      await phone.openTab('IFTA');
+      await phone.selectOption('Year', year);
+      await phone.chooseOption(quarterLabel);
+    },
+
+    async openExpense(vendor: string) {
+      await phone.openTab('Expenses');
+      await phone.tapButton(new RegExp(`^${vendor}`));
+    },
+
+    async addExpense(fields: Record<string, string>, { hasReceipt = false, requestsReimbursement = false } = {}) {
+      await phone.openTab('Expenses');
+      await phone.tapButton('Add');
+      await phone.fillFields(fields);
+      if (hasReceipt) await phone.attachReceipt().then(() => phone.expectText('on this device'));
+      if (requestsReimbursement) await phone.toggleSwitch('Request reimbursement');
+      await phone.tapButton('Save expense');
+    },
+
     async startShift() {
       await phone.tapButtons('Start Shift', 'Continue');
       await expect(phone.getButton('Pause')).toBeVisible();
@@ -80,7 +123,7 @@ export function createPhone(page: Page) {
 
     async endShift() {
       await phone.tapButton('End Shift');
-      await page.getByRole('dialog').getByRole('button', { name: 'End Shift' }).click();
+      await phone.confirmDialog('End Shift');
       await phone.expectText('Total miles');
     },
 

@@ -16,13 +16,13 @@ import { z } from 'zod';
 import type { Executor } from '../../db/database';
 import { findRecord } from '../../db/recordTables';
 import { listAttachments, saveAttachments, type Attachment } from '../../db/repositories/documentRepository';
+import { readEditorSource, type EditorSource } from '../../db/repositories/draftRepository';
 import {
   deleteOutboxEntryOfExpense,
   enqueueRequest,
   listDriverRequests,
 } from '../../db/repositories/requestRepository';
 import { findLastUnitNumber, listOpenShifts } from '../../db/repositories/shiftRepository';
-import { readEditorSource, type EditorSource } from '../../hooks/useRecordEditor';
 import type { StackRoutes } from '../../navigation/routes';
 import type { Account } from '../../services/account/openAccount';
 

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import type { Executor } from '../../db/database';
 import { findRecord } from '../../db/recordTables';
 import { listAttachments, saveAttachments, type Attachment } from '../../db/repositories/documentRepository';
-import { readEditorSource, type EditorSource } from '../../hooks/useRecordEditor';
+import { readEditorSource, type EditorSource } from '../../db/repositories/draftRepository';
 import type { Account } from '../../services/account/openAccount';
 
 const DEFAULT_APPOINTMENT_TIME = '08:00';
