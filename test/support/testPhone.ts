@@ -28,7 +28,8 @@ function createControlledDevice(apiUrl: string, directories, state) {
   return {
     ...base,
     apiUrl,
-    httpAdapter(config) {
+    async httpAdapter(config) {
+      if (!state.isOnline) failWithNetworkError();
       state.requests.push(pick(config, ['url', 'data']));
       return state.interceptRequest(config, () => sendHttp({ ...config, proxy: false }));
     },

@@ -49,7 +49,5 @@ export function createHttpClient({ apiUrl, httpAdapter }: Pick<Device, 'apiUrl' 
 export function uploadFile(send: SendRequest, url: string, filePart: Blob): Promise<unknown> {
   const data = new FormData();
   data.append('file', filePart);
-  // Without this header, axios in React Native labels the body as URL-encoded, which Android refuses to send.
-  const headers = { 'Content-Type': 'multipart/form-data' };
-  return send({ method: 'POST', url, data, headers, timeout: FILE_TRANSFER_TIMEOUT_MS });
+  return send({ method: 'POST', url, data, timeout: FILE_TRANSFER_TIMEOUT_MS });
 }

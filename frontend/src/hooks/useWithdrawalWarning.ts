@@ -1,4 +1,4 @@
-import { listDriverRequests } from '../db/repositories/requestRepository';
+import { findLatestRequest } from '../db/repositories/requestRepository';
 import { useAccount, useConfirmation } from './useApp';
 import { useLocale } from './useLocale';
 
@@ -9,7 +9,7 @@ export function useWithdrawalWarning(): (expenseId: string) => Promise<boolean> 
   const requestConfirmation = useConfirmation();
 
   return async (expenseId) => {
-    const [latestRequest] = await database.read((db) => listDriverRequests(db, { expenseIds: [expenseId] }));
+    const latestRequest = await database.read((db) => findLatestRequest(db, expenseId));
     if (latestRequest?.status !== 'pending') return true;
     return requestConfirmation({
       title: t('requests.withdrawTitle'),

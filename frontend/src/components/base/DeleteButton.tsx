@@ -5,18 +5,18 @@ import { Button } from './Button';
 interface DeleteButtonProps {
   label: string;
   /** Says what will be lost. */
-  warning: string;
+  message: string;
   onDelete: () => Promise<unknown>;
 }
 
-export function DeleteButton({ label, warning, onDelete }: DeleteButtonProps) {
+export function DeleteButton({ label, message, onDelete }: DeleteButtonProps) {
   const { t } = useLocale();
   const requestConfirmation = useConfirmation();
 
   async function confirmAndDelete(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: label,
-      message: warning,
+      message,
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -24,7 +24,7 @@ interface ScreenFrameProps {
 }
 
 function useIsTabScreen(): boolean {
-  return use(BottomTabBarHeightContext) !== undefined;
+  return use(TabBarLayoutContext) !== undefined;
 }
 
 export function Screen({ title, hint, action, children }: ScreenFrameProps) {

@@ -51,6 +51,11 @@ export async function listDriverRequests(
   return [...orderBy(unsentRequests, ['createdAt'], ['desc']), ...sentRequests];
 }
 
+export async function findLatestRequest(db: Executor, expenseId: string): Promise<DriverRequest | undefined> {
+  const [latestRequest] = await listDriverRequests(db, { expenseIds: [expenseId] });
+  return latestRequest;
+}
+
 export async function addRequestStatuses(db: Executor, expenseRows: Expense[]): Promise<ExpenseWithRequest[]> {
   const newestFirst = await listDriverRequests(db, { expenseIds: expenseRows.map((expense) => expense.id) });
   const latestStatuses = new Map(newestFirst.reverse().map((request) => [request.expenseId, request.status]));

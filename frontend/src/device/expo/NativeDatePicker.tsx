@@ -15,6 +15,7 @@ export function AndroidDatePicker({ mode, value, onConfirm, onCancel }: DatePick
         value: initialValue,
         onValueChange: (_event, picked) => onPick(picked),
         onDismiss: onCancel,
+        onError: onCancel,
       });
     }
     openDialog('date', value, mode === 'date' ? onConfirm : (date) => openDialog('time', date, onConfirm));

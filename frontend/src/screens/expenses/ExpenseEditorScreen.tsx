@@ -10,7 +10,7 @@ import { LoadField } from '../../components/records/LoadField';
 import { AsyncContent } from '../../components/states/AsyncContent';
 import type { Attachment } from '../../db/repositories/documentRepository';
 import type { EditorSource } from '../../db/repositories/draftRepository';
-import { listDriverRequests } from '../../db/repositories/requestRepository';
+import { findLatestRequest, type DriverRequest } from '../../db/repositories/requestRepository';
 import { useAccount, useServices } from '../../hooks/useApp';
 import { useLiveQuery, useSnapshotQuery } from '../../hooks/useLiveQuery';
 import { useLocale } from '../../hooks/useLocale';
@@ -22,6 +22,10 @@ import { expenseFormSchema, readExpenseSource, saveExpense, type ExpenseFormValu
 import { ReceiptCard } from './ReceiptCard';
 import { ReimbursementCard } from './ReimbursementCard';
 import { useJurisdictionSuggestion } from './useJurisdictionSuggestion';
+
+function useLatestRequest(expenseId: string): DriverRequest | undefined {
+  return useLiveQuery(useCallback((db) => findLatestRequest(db, expenseId), [expenseId])).data;
+}
 
 function ExpenseEditor({ source }: { source: EditorSource<ExpenseFormValues> }) {
   const { t } = useLocale();
@@ -37,8 +41,8 @@ function ExpenseEditor({ source }: { source: EditorSource<ExpenseFormValues> }) 
   const { control, setValue } = form;
   const wasRestored = source.draftValues !== null;
   const isBlank = source.recordId === null && !wasRestored;
-  const clearSuggestion = useJurisdictionSuggestion(form, isBlank, setInitialJurisdiction);
-  const latestRequest = useLiveQuery(useCallback((db) => listDriverRequests(db, { expenseIds: [id] }), [id])).data?.[0];
+  const { clearSuggestion, waitForSuggestion } = useJurisdictionSuggestion(form, isBlank, setInitialJurisdiction);
+  const latestRequest = useLatestRequest(id);
   const setAttachments = (attachments: Attachment[]) => setValue('attachments', attachments);
 
   const submitExpense = form.handleSubmit(async (output) => {
@@ -89,13 +93,18 @@ function ExpenseEditor({ source }: { source: EditorSource<ExpenseFormValues> }) 
         {source.recordId !== null && (
           <DeleteButton
             label={t('expenses.delete')}
-            warning={latestRequest?.status === 'pending' ? t('requests.deleteWarning') : t('expenses.deleteWarning')}
+            message={latestRequest?.status === 'pending' ? t('requests.deleteWarning') : t('expenses.deleteWarning')}
             onDelete={deleteExpense}
           />
         )}
       </ScrollBody>
       <Footer>
-        <Button isLarge grows label={t('expenses.save')} onPress={submitExpense} />
+        <Button
+          isLarge
+          grows
+          label={t('expenses.save')}
+          onPress={() => waitForSuggestion().then(() => submitExpense())}
+        />
       </Footer>
     </>
   );

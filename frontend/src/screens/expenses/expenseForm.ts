@@ -17,11 +17,7 @@ import type { Executor } from '../../db/database';
 import { findRecord } from '../../db/recordTables';
 import { listAttachments, saveAttachments, type Attachment } from '../../db/repositories/documentRepository';
 import { readEditorSource, type EditorSource } from '../../db/repositories/draftRepository';
-import {
-  deleteOutboxEntryOfExpense,
-  enqueueRequest,
-  listDriverRequests,
-} from '../../db/repositories/requestRepository';
+import { deleteOutboxEntryOfExpense, enqueueRequest, findLatestRequest } from '../../db/repositories/requestRepository';
 import { findLastUnitNumber, listOpenShifts } from '../../db/repositories/shiftRepository';
 import type { StackRoutes } from '../../navigation/routes';
 import type { Account } from '../../services/account/openAccount';
@@ -95,7 +91,7 @@ export async function readExpenseSource(
   if (expenseId && !expense) return null;
   const fields = expense ?? (await readNewExpenseDefaults(db, account, loadId));
   const expenseIds = expense ? [expense.id] : [];
-  const [latestRequest] = await listDriverRequests(db, { expenseIds });
+  const latestRequest = expense && (await findLatestRequest(db, expense.id));
 
   return readEditorSource<ExpenseFormValues>(db, 'expense', expenseId ?? null, {
     ...pick(fields, ['date', 'category', 'vendor', 'note', 'jurisdiction', 'fuelKind', 'loadId']),

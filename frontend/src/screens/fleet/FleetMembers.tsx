@@ -42,7 +42,7 @@ function MemberList({ fleet, members }: { fleet: Fleet; members: Member[] }) {
       {isViewerOwner ? (
         <DeleteButton
           label={t('fleet.delete')}
-          warning={t('fleet.deleteWarning')}
+          message={t('fleet.deleteWarning')}
           onDelete={() => changeFleet(deleteFleet)}
         />
       ) : (

@@ -92,7 +92,7 @@ function LoadEditor({ source }: { source: EditorSource<LoadFormValues> }) {
           </RowGroup>
         )}
         {source.recordId !== null && (
-          <DeleteButton label={t('loads.delete')} warning={t('loads.deleteWarning')} onDelete={deleteLoad} />
+          <DeleteButton label={t('loads.delete')} message={t('loads.deleteWarning')} onDelete={deleteLoad} />
         )}
       </ScrollBody>
       <Footer>

@@ -74,7 +74,7 @@ function ShiftActions({ shift }: { shift: Shift }) {
         />
       </RowGroup>
       <LoadField value={shift.loadId} onChange={(loadId) => updateShift({ loadId })} />
-      <DeleteButton label={t('history.delete')} warning={t('history.deleteWarning')} onDelete={deleteShift} />
+      <DeleteButton label={t('history.delete')} message={t('history.deleteWarning')} onDelete={deleteShift} />
       {isEditingReadings && <ReadingsSheet shift={shift} onClose={() => setIsEditingReadings(false)} />}
     </>
   );

@@ -2,7 +2,6 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { syncStateValue } from '../../db/accountValues';
 import { clearRefusal } from '../../db/repositories/syncRepository';
-import { AppError } from '../../utils/appError';
 import type { AccountContext } from '../account/accountContext';
 import type { AnalyticsService } from '../account/analyticsService';
 import type { ProfileService } from '../account/profileService';
@@ -66,7 +65,7 @@ export async function loadSyncService(
     queuedRun = null;
     status.setState({ isSyncing: true });
     try {
-      if (!(await device.network.isOnline())) throw new AppError('network');
+      // Attempted whatever the system reports, because it can report "offline" on a working connection.
       await profile.sendProfileUpdate();
       await exchangeAndAnnounce();
       if (await requestSender.submitRequests()) await exchangeAndAnnounce();

@@ -1,8 +1,9 @@
 import type { Jurisdiction } from '@hubmile/core/jurisdictions/codes';
+import type { Coordinates } from '@hubmile/core/mileage/distance';
 import type { Shift } from '@hubmile/core/records/shift';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { lastTrackingValue } from '../../db/accountValues';
-import { findLastTrackPoint, type TrackPoint } from '../../db/repositories/trackRepository';
+import { findLastTrackPoint } from '../../db/repositories/trackRepository';
 import type { LocationRefusal } from '../../device/location';
 import { createFixRecorder } from './fixRecorder';
 import { getLocationRefusal, reconcileLocationUpdates } from './locationUpdates';
@@ -16,13 +17,12 @@ const POSITION_LIFETIME_MS = 30 * millisecondsInMinute;
 export type TrackingService = ReturnType<typeof createTrackingService>;
 type Transition = (transaction: TrackingTransaction) => Promise<Shift | null>;
 
-async function findRecentPosition({ db, deviceId, nowMs }: TrackingTransaction): Promise<TrackPoint | undefined> {
+async function findRecentPosition({ db, deviceId, nowMs }: TrackingTransaction): Promise<Coordinates | undefined> {
+  const liveFix = (await findActiveRecording(db, deviceId))?.odometer.lastPlausibleFix;
+  if (liveFix) return nowMs - liveFix.at < POSITION_LIFETIME_MS ? liveFix : undefined;
   const lastTracking = await lastTrackingValue.read(db);
-  if (!lastTracking) return undefined;
-  const { shiftId, stoppedAt } = lastTracking;
-  const isRecent =
-    stoppedAt === null ? await findActiveRecording(db, deviceId) : nowMs - stoppedAt < POSITION_LIFETIME_MS;
-  return isRecent ? findLastTrackPoint(db, shiftId) : undefined;
+  const hasStoppedRecently = lastTracking?.stoppedAt && nowMs - lastTracking.stoppedAt < POSITION_LIFETIME_MS;
+  return hasStoppedRecently ? findLastTrackPoint(db, lastTracking.shiftId) : undefined;
 }
 
 export function createTrackingService(dependencies: TrackingDependencies) {
@@ -101,7 +101,8 @@ export function createTrackingService(dependencies: TrackingDependencies) {
 
     /** Where the truck is, online or not. `null` once tracking has been stopped for 30 minutes. */
     async findCurrentJurisdiction(): Promise<Jurisdiction | null> {
-      const position = (await ensureRecentFix()) && (await runTransaction(findRecentPosition, 'read'));
+      const readPosition = () => enqueue(() => runTransaction(findRecentPosition, 'read'));
+      const position = (await readPosition()) ?? ((await ensureRecentFix()) && (await readPosition()));
       return position ? (await dependencies.loadResolver()).resolvePoint(position) : null;
     },
   };
