@@ -92,8 +92,8 @@ describe('export', () => {
       'fuel.csv',
       'expenses.csv',
       'loads.csv',
-      receiptPath,
       'documents.csv',
+      receiptPath,
     ]);
     expect([Buffer.from(entries[receiptPath]), progress.at(-1)]).toEqual([RECEIPT_BYTES, 100]);
   });

@@ -1,5 +1,5 @@
 import { getYearRange, type CalendarDate, type DateRange } from '@hubmile/core/calendar/calendarDate';
-import { formatCsv, formatCsvRows, type CsvCell } from '@hubmile/core/csv/formatCsv';
+import { formatCsv, formatCsvRows } from '@hubmile/core/csv/formatCsv';
 import { EXPENSE_SHEET, FUEL_SHEET, LOAD_SHEET, TRIP_SHEET, type RecordSheet } from '@hubmile/core/csv/recordSheets';
 import { splitIntoBatches } from '../../db/batches';
 import type { Database, Executor } from '../../db/database';
@@ -41,41 +41,58 @@ function addSheet<Item>(
   });
 }
 
-async function listDatedAttachments(db: Executor, periods: DateRange[]) {
-  const datedAttachments: (Attachment & DocumentParent & { date: CalendarDate })[] = [];
-  for (const dates of periods) {
-    for (const parents of splitIntoBatches(await listDocumentParents(db, dates))) {
-      const datesById = new Map(parents.map(({ id, date }) => [id, date]));
-      const attachments = await listAttachments(db, [...datesById.keys()]);
-      datedAttachments.push(
-        ...attachments.map((attachment) => ({ ...attachment, date: datesById.get(attachment.parentId) ?? '' })),
-      );
-    }
-  }
-  return datedAttachments;
+interface ExportedDocument extends Attachment, DocumentParent {
+  date: CalendarDate;
+  /** `null` when the file is on another device. */
+  entry: { uri: string; path: string } | null;
 }
 
-/** Adds the files on this device and an index of all documents. Returns how many files are elsewhere. */
+/** Visits the documents a batch at a time, so that memory does not depend on their number. */
+async function visitDocuments(
+  { database, documents }: ExportContext,
+  periods: DateRange[],
+  visit: (document: ExportedDocument) => Promise<void> | void,
+): Promise<void> {
+  for (const dates of periods) {
+    for (const parents of splitIntoBatches(await database.read((db) => listDocumentParents(db, dates)))) {
+      const datesById = new Map(parents.map(({ id, date }) => [id, date]));
+      for (const attachment of await database.read((db) => listAttachments(db, [...datesById.keys()]))) {
+        const date = datesById.get(attachment.parentId) ?? '';
+        const file = await documents.findFile(attachment);
+        const directory = attachment.role === 'receipt' ? 'receipts' : 'documents';
+        await visit({
+          ...attachment,
+          date,
+          entry: file && { uri: file.uri, path: `${directory}/${date} ${attachment.id.slice(0, 8)} ${file.name}` },
+        });
+      }
+    }
+  }
+}
+
+/** Adds an index of all documents, then the files on this device. Returns how many files are elsewhere. */
 async function addDocuments(
   zip: ZipWriter,
-  { device, database, documents }: ExportContext,
+  context: ExportContext,
   periods: DateRange[],
   onProgress: (percent: number) => void,
 ): Promise<number> {
-  const attachments = await database.read((db) => listDatedAttachments(db, periods));
-  const indexRows: CsvCell[][] = [];
-  let missingFileCount = 0;
-  for (const [index, attachment] of attachments.entries()) {
-    const { id, date, parentType, parentId, role, name } = attachment;
-    const file = await documents.findFile(attachment);
-    const path = file && `${role === 'receipt' ? 'receipts' : 'documents'}/${date} ${id.slice(0, 8)} ${file.name}`;
-    if (file && path) zip.addFile(path, await device.files.readBytes(file.uri));
-    else missingFileCount += 1;
-    indexRows.push([date, parentType, parentId, role, name, path ?? MISSING_FILE_NOTE]);
-    onProgress(SHEETS_PERCENT + Math.floor(((100 - SHEETS_PERCENT) * (index + 1)) / attachments.length));
-  }
-  await zip.addText('documents.csv', async (appendText) => appendText(formatCsv(DOCUMENTS_HEADER, indexRows)));
-  return missingFileCount;
+  const fileCounts = { local: 0, missing: 0, added: 0 };
+  await zip.addText('documents.csv', async (appendText) => {
+    appendText(formatCsv(DOCUMENTS_HEADER, []));
+    await visitDocuments(context, periods, ({ date, parentType, parentId, role, name, entry }) => {
+      fileCounts[entry ? 'local' : 'missing'] += 1;
+      appendText(formatCsvRows([[date, parentType, parentId, role, name, entry?.path ?? MISSING_FILE_NOTE]]));
+    });
+  });
+
+  await visitDocuments(context, periods, async ({ entry }) => {
+    if (!entry) return;
+    zip.addFile(entry.path, await context.device.files.readBytes(entry.uri));
+    fileCounts.added += 1;
+    onProgress(SHEETS_PERCENT + Math.floor(((100 - SHEETS_PERCENT) * fileCounts.added) / fileCounts.local));
+  });
+  return fileCounts.missing;
 }
 
 /** Writes one ZIP of a year's records, or of all of them, a year at a time. It never reads track points. */
