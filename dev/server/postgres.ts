@@ -6,7 +6,7 @@ import { Client, escapeIdentifier } from 'pg';
 const ENV_FILE_URL = new URL('../../.env', import.meta.url);
 const CONNECT_TIMEOUT_MS = 5000;
 
-export function getDevDatabaseUrl(): string {
+function getDevDatabaseUrl(): string {
   if (existsSync(ENV_FILE_URL)) process.loadEnvFile(ENV_FILE_URL);
   return process.env.DATABASE_URL ?? `postgres://${encodeURIComponent(userInfo().username)}@localhost:5432/hubmile_dev`;
 }

@@ -1,6 +1,6 @@
 import { getDistanceM, interpolateCoordinates, type Coordinates } from '@hubmile/core/mileage/distance';
 
-export interface Route {
+interface Route {
   label: string;
   waypoints: Coordinates[];
 }

@@ -12,6 +12,22 @@ test('a reload in mid-drive loses no mile', async ({ phone }) => {
   await expect(phone.getFigure('Miles this shift: 20.0')).toBeVisible();
 });
 
+test('fixes redraw only the Shift screen', async ({ phone }) => {
+  await phone.startShift();
+  await phone.openTab('Expenses');
+  await phone.expectText('No expenses yet');
+  const mutations = await phone.page.evaluateHandle(() => {
+    const records = [];
+    new MutationObserver((batch) => records.push(...batch.map((record) => record.target.textContent))).observe(
+      document.body,
+      { subtree: true, childList: true, characterData: true },
+    );
+    return records;
+  });
+  await phone.driveRoute('12 mi in Kansas');
+  expect((await mutations.jsonValue()).filter((text) => /\d/.test(text))).toEqual([]);
+});
+
 test('a revoked permission is announced, and the shift goes on when it returns', async ({ phone }) => {
   await phone.startShift();
   await phone.driveRoute('12 mi in Kansas');

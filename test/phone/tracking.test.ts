@@ -94,19 +94,19 @@ it('moves a planned load to in transit', async () => {
 });
 
 it.each([
-  ['counts up to a fresh fix', buildFix(-5, 300), { hasGap: false, totalMiles: expect.closeTo(5) }],
+  ['counts up to a fresh fix', buildFix(-6.5, 210), { hasGap: false, totalMiles: expect.closeTo(3.5) }],
   ['flags the shift when no fix comes', null, { hasGap: true, totalMiles: expect.closeTo(1) }],
 ])('at End with a stale fix, %s', async (_name, currentFix, expected) => {
   const shiftId = await phone.startShift();
   await phone.deliverFixes(buildDrive(-10, -9));
-  Object.assign(phone.state, { nowMs: START_MS + 300_000, currentFix });
+  Object.assign(phone.state, { nowMs: START_MS + 210_000, currentFix });
   await phone.services.tracking.endShift();
   expect(await phone.findRecord('shift', shiftId)).toMatchObject(expected);
 });
 
 it('flags a shift whose position jumps in mid-drive', async () => {
   const shiftId = await phone.startShift();
-  await phone.deliverFixes([...buildDrive(-20, -19), ...buildDrive(-10, -9, { startSeconds: 65 })]);
+  await phone.deliverFixes([...buildDrive(-25, -20), ...buildDrive(-10, -9, { startSeconds: 305 })]);
   expect((await phone.findRecord('shift', shiftId)).hasGap).toBe(true);
 });
 

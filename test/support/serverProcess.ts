@@ -4,7 +4,7 @@ import { createServer } from 'node:net';
 import { retry } from 'es-toolkit';
 import { createApi } from './api';
 
-export async function findFreePort() {
+async function findFreePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address();

@@ -2,7 +2,7 @@ import { EntitySchema } from 'typeorm';
 import { defineBigintColumn } from './columns';
 
 /** Holds no user id and no IP address. */
-export interface AnalyticsEventRow {
+interface AnalyticsEventRow {
   id: string;
   instanceId: string;
   name: string;

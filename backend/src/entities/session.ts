@@ -2,7 +2,7 @@ import { EntitySchema } from 'typeorm';
 import { defineBigintColumn } from './columns';
 
 /** One sign-in on one device. */
-export interface SessionRow {
+interface SessionRow {
   id: string;
   userId: string;
   /** The highest sync counter sent to this session. A cursor that claims more reveals a restored database. */

@@ -1,7 +1,7 @@
 import { EntitySchema } from 'typeorm';
 import { defineBigintColumn } from './columns';
 
-export interface TokenPairRow {
+interface TokenPairRow {
   refreshHash: string;
   accessHash: string;
   /** The refresh token that was exchanged for this pair; `null` for a session's first pair. */

@@ -3,7 +3,7 @@ import type { ServerContext } from '../context';
 import { AnalyticsEventEntity } from '../entities/analyticsEvent';
 
 /** Coarsens a zone such as `America/Indiana/Knox` to its region, such as `Central Time`. */
-export function deriveRegion(timeZone: string): string {
+function deriveRegion(timeZone: string): string {
   try {
     const parts = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longGeneric' }).formatToParts();
     return parts.find((part) => part.type === 'timeZoneName')?.value ?? 'unknown';

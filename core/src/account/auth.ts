@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { requiredNameSchema } from '../records/fields';
 import { languageSchema, userSchema } from './user';
 
-export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 128;
 const MAX_EMAIL_LENGTH = 254;
 
 const emailSchema = z

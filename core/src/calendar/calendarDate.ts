@@ -8,7 +8,7 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 /** `YYYY-MM-DD`. It has no time zone, so it names the same day on every device. */
 export type CalendarDate = string;
 /** `YYYY-MM-DDTHH:mm`, with no time zone. */
-export type LocalDateTime = string;
+type LocalDateTime = string;
 
 /** Both ends are inclusive. */
 export interface DateRange {

@@ -3,7 +3,7 @@ import { toCalendarDate } from '../calendar/calendarDate';
 import { formatCsv, formatCsvDollars, type CsvCell } from '../csv/formatCsv';
 import type { RequestData } from '../records/request';
 
-export interface DriverPayroll {
+interface DriverPayroll {
   driverKey: string;
   driverName: string;
   totalCents: number;

@@ -5,25 +5,20 @@ import { convertLitresToGallons } from '../numbers/volume';
 import { expenseSchema, type ExpenseData, type FuelKind } from '../records/expense';
 import { FuelCardRowError } from './errors';
 import type { RawPurchase } from './layouts';
+import { classifyProduct } from './products';
 import type { NumberParser } from './statementNumbers';
 
-/** The first match wins: "Diesel Exhaust Fluid", "Reefer Diesel" and "Diesel Additive" are not truck fuel. */
-const PRODUCT_PATTERNS: [FuelKind | 'other', RegExp][] = [
-  ['def', /\bdefd?\b|exhaust/i],
-  ['reefer', /ulsr|reef|\brfr\b|\bdyed\b|off.?road/i],
-  ['other', /scle|scale|additive|treatment|anti.?gel|\boil\b|\bfees?\b|other fuel/i],
-  ['truck', /ulsd|diesel|dsl|tractor|^b\d{1,2}$|^fuel$/i],
-];
 const FOREIGN_CURRENCY = /\b(?:cad|cdn|mxn)\b/i;
-const VOLUME_UNIT = /\b(?:gal(?:lon)?s?|l|ltrs?|lit(?:re|er)s?)\b/i;
+const VOLUME_UNIT = /\b(?:gal(?:lon)?s?|l|ltr?s?|lit(?:re|er)s?)\b/i;
 
 interface CellParsers {
   parseDate: (cell: string) => CalendarDate | null;
   parseNumber: NumberParser;
 }
 
-function convertToGallons(volume: number, measure: string, jurisdiction: Jurisdiction): number {
-  const unit = VOLUME_UNIT.exec(measure)?.[0].toLowerCase();
+function convertToGallons(volume: number, { measure, volumeUnit }: RawPurchase, jurisdiction: Jurisdiction): number {
+  const localUnit = usesLitres(jurisdiction) ? 'litres' : 'gallons';
+  const unit = VOLUME_UNIT.exec(measure)?.[0].toLowerCase() ?? (volumeUnit === 'local' ? localUnit : volumeUnit);
   if (!unit && usesLitres(jurisdiction)) throw new FuelCardRowError('volume_unit_unknown', jurisdiction);
   return unit?.startsWith('l') ? convertLitresToGallons(volume) : volume;
 }
@@ -46,7 +41,7 @@ function readFuelFields(purchase: RawPurchase, fuelKind: FuelKind, parseNumber: 
     category: 'fuel',
     fuelKind,
     jurisdiction,
-    gallons: convertToGallons(volume, purchase.measure, jurisdiction),
+    gallons: convertToGallons(volume, purchase, jurisdiction),
     note: '',
   };
 }
@@ -55,7 +50,7 @@ function readFuelFields(purchase: RawPurchase, fuelKind: FuelKind, parseNumber: 
 export function convertPurchase(purchase: RawPurchase, { parseDate, parseNumber }: CellParsers): ExpenseData {
   const date = parseDate(purchase.date);
   if (!date) throw new FuelCardRowError('date_invalid', purchase.date);
-  const kind = PRODUCT_PATTERNS.find(([, pattern]) => pattern.test(purchase.product))?.[0];
+  const kind = classifyProduct(purchase.product);
   if (!kind) throw new FuelCardRowError('product_unknown', purchase.product);
 
   const productFields =

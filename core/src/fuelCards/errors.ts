@@ -1,6 +1,6 @@
 export const MAX_IMPORT_ROWS = 50_000;
 
-export type FileErrorCode =
+type FileErrorCode =
   'not_csv' | 'no_rows' | 'too_many_rows' | 'unclosed_quote' | 'duplicate_column' | 'mixed_date_order';
 
 /** The file as a whole cannot be imported. `value` is the offending line number or text. */

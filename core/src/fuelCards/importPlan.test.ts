@@ -28,6 +28,11 @@ it('matches a typed expense to one row only, preferring its own day', () => {
   ]);
 });
 
+it('adds a first fill that only resembles an expense typed before the file begins', () => {
+  const typed = buildExpense({ date: '2026-08-02', gallons: 119.8, amountCents: 43_000 });
+  expect(listStatuses([buildImported()], [typed])).toEqual(['new']);
+});
+
 it('recognizes a row that was imported before', () => {
   const imported = buildImported();
   expect(listStatuses([imported], [imported])).toEqual(['imported_before']);

@@ -13,6 +13,8 @@ export interface RawPurchase {
   unitPrice: string;
   /** Text that names the volume unit and possibly the currency, such as `USD/Gallons`. */
   measure: string;
+  /** The driver's choice for the file. It applies when `measure` names no unit. */
+  volumeUnit?: ColumnMapping['volumeUnit'];
   /** The day of the month, when the layout has a column for it. It settles the order of day and month. */
   dayOfMonth?: string;
 }
@@ -23,6 +25,10 @@ export interface Layout {
   readPurchases(getCell: (header: string | null) => string): RawPurchase[];
 }
 
+/** `local` is gallons in the US and litres elsewhere. */
+export const FILE_VOLUME_UNITS = ['local', 'gallons', 'litres'] as const;
+
+const MEASURE_HEADERS = ['Currency', 'Currency Code', 'UOM', 'Unit of Measure'];
 const optionalHeaderSchema = z.string().nullable();
 
 /** The header of each column, for a file with one row for each product. */
@@ -38,7 +44,7 @@ export const columnMappingSchema = z
     vendor: optionalHeaderSchema,
     unit: optionalHeaderSchema,
     /** `null` when the file does not say: rows in the US are gallons, and rows elsewhere are skipped. */
-    volumeUnit: z.enum(['gallons', 'litres']).nullable(),
+    volumeUnit: z.enum(FILE_VOLUME_UNITS).nullable(),
   })
   .refine((mapping) => mapping.amount !== null || mapping.unitPrice !== null, { path: ['amount'], error: 'required' });
 
@@ -68,8 +74,8 @@ export function createMappedLayout(mapping: ColumnMapping): Layout {
         volume: getCell(mapping.volume),
         amount: getCell(mapping.amount),
         unitPrice: getCell(mapping.unitPrice),
-        // The first unit named wins, so a row's own unit overrides the driver's choice for the file.
-        measure: [getCell('Currency'), getCell('UOM'), getCell('Unit of Measure'), mapping.volumeUnit].join(' ').trim(),
+        measure: MEASURE_HEADERS.map(getCell).join(' '),
+        volumeUnit: mapping.volumeUnit,
       },
     ],
   };

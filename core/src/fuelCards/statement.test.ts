@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createMappedLayout } from './layouts';
 import { readStatement } from './statement';
 import { readStatementTable } from './statementTable';
 
@@ -90,13 +91,47 @@ describe('a file saved again by a spreadsheet', () => {
   it('asks when no date settles the order of day and month', () => {
     expect(readText(EFS_FILE.replace(/2026-08-\d+/g, '8/3/2026')).ambiguousDate).toEqual({
       text: '8/3/2026',
-      readings: { month_first: '2026-08-03', day_first: '2026-03-08' },
+      readings: [
+        { order: 'month_first', date: '2026-08-03' },
+        { order: 'day_first', date: '2026-03-08' },
+      ],
     });
+  });
+
+  it('asks when a short year may come first', () => {
+    const { readings } = readText(EFS_FILE.replaceAll('2026-08-', '26/08/')).ambiguousDate;
+    expect(readings.map(({ date }) => date)).toEqual(['2003-08-26', '2026-08-03']);
   });
 
   it('reads 1,200 as thousands in a file with decimal points', () => {
     expect(readText(EFS_FILE.replace('402.41', '"1,200"')).entries[0].expense.amountCents).toBe(120_000);
   });
+});
+
+it('skips a charge together with its reversal', () => {
+  const reversal = EFS_ROWS[0].replace('110.25,402.41', '-110.25,-402.41');
+  expect(readText(`${EFS_FILE}\n${reversal}`).skippedRows).toMatchObject([
+    { line: 2, code: 'cancelled' },
+    { line: 6, code: 'cancelled' },
+  ]);
+});
+
+it("reads matched columns in each country's own unit", () => {
+  const table = readStatementTable('Day,Where,Volume,Paid\n2026-08-03,MI,120.5,450.00\n2026-08-04,ON,500,470.00');
+  const mapping = {
+    date: 'Day',
+    jurisdiction: 'Where',
+    volume: 'Volume',
+    amount: 'Paid',
+    unitPrice: null,
+    product: null,
+    vendor: null,
+    unit: null,
+    volumeUnit: 'local',
+  };
+  expect(readStatement(table, createMappedLayout(mapping), null).entries.map(({ expense }) => expense.gallons)).toEqual(
+    [120.5, 132.1],
+  );
 });
 
 it('gives identical rows distinct ids', () => {

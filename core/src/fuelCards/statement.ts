@@ -1,9 +1,11 @@
-import { memoize, sortBy } from 'es-toolkit';
+import { memoize, sortBy, uniq } from 'es-toolkit';
 import { v5 as deriveUuid, version as getUuidVersion } from 'uuid';
+import type { DateRange } from '../calendar/calendarDate';
 import type { Expense, ExpenseData } from '../records/expense';
 import { convertPurchase } from './convertPurchase';
 import { FuelCardRowError, type SkippedRow } from './errors';
 import type { Layout } from './layouts';
+import { findReversedPurchases } from './reversals';
 import { detectDateOrder, parseStatementDate, type AmbiguousDate, type DateOrder } from './statementDates';
 import { createNumberParser } from './statementNumbers';
 import { createCellReader, type StatementTable } from './statementTable';
@@ -53,6 +55,12 @@ function createIdDeriver(): (data: ExpenseData) => string {
   };
 }
 
+export function getStatementRange(entries: StatementEntry[]): DateRange | null {
+  const dates = uniq(entries.map((entry) => entry.expense.date)).sort();
+  const [from, to] = [dates[0], dates.at(-1)];
+  return from && to ? { from, to } : null;
+}
+
 /** Typed expenses have random ids; imported ones have name-based ids. */
 export function isImportedExpense({ id }: Expense): boolean {
   return getUuidVersion(id) === 5;
@@ -91,8 +99,10 @@ export function readStatement(
     parseNumber: createNumberParser(purchases),
   };
   const deriveId = createIdDeriver();
+  const reversedPurchases = findReversedPurchases(purchases);
   const entries = purchases.flatMap((purchase) =>
     readOrSkip(purchase.line, () => {
+      if (reversedPurchases.has(purchase)) throw new FuelCardRowError('cancelled');
       const data = convertPurchase(purchase, parsers);
       return [{ line: purchase.line, expense: { ...data, id: deriveId(data) } }];
     }),

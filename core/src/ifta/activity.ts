@@ -10,7 +10,7 @@ export interface QuarterRecords {
 }
 
 /** Miles driven or tax-paid gallons bought in one jurisdiction on one date. */
-export interface Activity {
+interface Activity {
   date: CalendarDate;
   miles: number;
   gallons: number;

@@ -48,6 +48,7 @@ it.each([
     },
     [],
   ],
+  ['an odometer that shows less', { extraShifts: [buildReadShift('2026-08-01', 0, 84)] }, ['excess_miles']],
   ['fuel without gallons', { extraFuel: [{ gallons: null }] }, ['uncounted_fuel']],
   ['fuel where no miles were driven', { extraFuel: [{ jurisdiction: 'ID' }] }, ['fuel_without_miles']],
   ['a likely duplicate', { extraFuel: [{ date: '2026-08-04', gallons: 119.6 }] }, ['duplicate_fuel', 'duplicate_fuel']],

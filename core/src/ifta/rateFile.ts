@@ -10,8 +10,9 @@ const QUARTER_TITLE = /([1-4])(?:st|nd|rd|th)quarter(\d{4})/;
 const FOOTNOTE = /#\s*\d+/g;
 const SURCHARGE_SUFFIX = /\s(?:surchg|surcharge)\s*$/i;
 const NO_TAX = /^[-–—]$/;
-/** A spreadsheet's currency format rounds to cents. Every published matrix has rates with more decimals. */
-const CENT_PRECISION = /^\d(\.\d{1,2})?$/;
+/** A spreadsheet's number format can round the rates. Every published matrix has some with four decimals. */
+const FULL_PRECISION = /\.\d{4}/;
+const SURCHARGE_JURISDICTIONS = ['KY', 'VA'] as const;
 
 function findQuarter(rows: CsvRow[]): Quarter {
   for (const { cells } of rows) {
@@ -72,9 +73,11 @@ export function parseRateFile(text: string): Pick<QuarterRates, 'quarter' | 'rat
   const { rates, surcharges } = readRateRows(rows);
 
   const missingNames = IFTA_MEMBER_CODES.filter((code) => !rates.has(code)).map((code) => JURISDICTION_NAMES[code]);
+  for (const code of SURCHARGE_JURISDICTIONS)
+    if (!surcharges.has(code)) missingNames.push(`${JURISDICTION_NAMES[code]} SurChg`);
   if (missingNames.length > 0) throw new Error(`The file has no U.S. row for ${missingNames.join(', ')}.`);
-  if ([...rates.values()].every((rate) => CENT_PRECISION.test(rate))) {
-    throw new Error('Every rate is rounded to whole cents. Load the original file, which has four decimals.');
+  if (![...rates.values()].some((rate) => FULL_PRECISION.test(rate))) {
+    throw new Error('Every rate is rounded. Load the original file, which has four decimals.');
   }
 
   const entries = [...rates].map(([jurisdiction, rate]) => {

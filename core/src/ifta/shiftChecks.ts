@@ -1,9 +1,14 @@
 import { groupBy, sortBy } from 'es-toolkit';
-import { getJurisdictionMiles, getUnaccountedMiles, MIN_UNACCOUNTED_MILES } from '../mileage/shiftMiles';
+import {
+  getExcessMiles,
+  getJurisdictionMiles,
+  getUnaccountedMiles,
+  MIN_UNACCOUNTED_MILES,
+} from '../mileage/shiftMiles';
 import type { Shift } from '../records/shift';
 
 export interface ShiftFinding {
-  kind: 'pending_miles' | 'gps_gap' | 'overlap' | 'unaccounted_miles' | 'missing_shift';
+  kind: 'pending_miles' | 'gps_gap' | 'overlap' | 'unaccounted_miles' | 'excess_miles' | 'missing_shift';
   shift: Shift;
   /** The miles in question. */
   miles: number;
@@ -52,8 +57,10 @@ export function checkShifts(shifts: Shift[]): ShiftFinding[] {
   for (const shift of shifts) {
     const pendingMiles = getJurisdictionMiles(shift.miles, null);
     const unaccountedMiles = getUnaccountedMiles(shift);
+    const excessMiles = getExcessMiles(shift);
     if (pendingMiles > 0) findings.push({ kind: 'pending_miles', shift, miles: pendingMiles });
     if (unaccountedMiles > 0) findings.push({ kind: 'unaccounted_miles', shift, miles: unaccountedMiles });
+    if (excessMiles > 0) findings.push({ kind: 'excess_miles', shift, miles: excessMiles });
     if (shift.hasGap) findings.push({ kind: 'gps_gap', shift, miles: shift.totalMiles });
     if (overlappingShifts.has(shift)) findings.push({ kind: 'overlap', shift, miles: shift.totalMiles });
   }

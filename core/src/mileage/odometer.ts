@@ -6,7 +6,8 @@ const MAX_SPEED_MPS = convertMphToMps(90);
 const MAX_CONSECUTIVE_OUTLIERS = 3;
 const MIN_SEGMENT_M = 10;
 const MIN_MOVING_SPEED_MPS = 2.5;
-const MIN_GAP_MS = 10 * millisecondsInMinute;
+const MIN_GAP_MS = 3 * millisecondsInMinute;
+const MAX_STRAY_M = 500;
 const MAX_SEGMENT_M = 250;
 
 /** Everything that the odometer remembers between batches. It is stored with the miles, in one transaction. */
@@ -15,7 +16,11 @@ export interface OdometerState {
   trackingSince: number;
   /** The last counted fix. Distance is measured from here, so slow movement adds up instead of reading as jitter. */
   anchor: Fix | null;
-  /** The last counted or jitter fix. Speed is measured from here, so a long stop cannot make an outlier look slow. */
+  /** The anchor that a jump replaced, until a segment confirms the new one. */
+  anchorBeforeJump: Fix | null;
+  /** The total length of jumps. */
+  uncreditedM: number;
+  /** The last counted or jitter fix. Speed is measured from here. */
   lastPlausibleFix: Fix | null;
   lastFixAt: number | null;
   consecutiveOutliers: number;
@@ -32,25 +37,38 @@ interface OdometerResult {
   state: OdometerState;
   points: CountedPoint[];
   dropReasons: DropReason[];
-  /** Over a mile was estimated as a straight line after more than 10 minutes without a fix. */
+  /** Over a mile may be missing or was estimated, so the driver must check the shift. */
   hasGap: boolean;
-  /** The anchor moved over a mile without credit. */
-  hasJump: boolean;
 }
 
 export function createOdometerState(trackingSince: number): OdometerState {
-  return { trackingSince, anchor: null, lastPlausibleFix: null, lastFixAt: null, consecutiveOutliers: 0 };
+  return {
+    trackingSince,
+    anchor: null,
+    anchorBeforeJump: null,
+    uncreditedM: 0,
+    lastPlausibleFix: null,
+    lastFixAt: null,
+    consecutiveOutliers: 0,
+  };
 }
 
 function isTooFast(from: Fix, to: Fix): boolean {
   return getDistanceM(from, to) / ((to.at - from.at) / 1000) > MAX_SPEED_MPS;
 }
 
-/** A parked receiver drifts by about its accuracy, so the threshold rises unless the fix reports movement. */
-function isJitter(anchor: Fix, fix: Fix, distanceM: number): boolean {
-  const isMoving = (fix.speedMps ?? 0) >= MIN_MOVING_SPEED_MPS;
-  const driftM = isMoving ? 0 : 2 * ((anchor.accuracyM ?? 0) + (fix.accuracyM ?? 0));
-  return distanceM < Math.max(MIN_SEGMENT_M, driftM);
+function isMoving({ speedMps }: Fix): boolean {
+  return (speedMps ?? 0) >= MIN_MOVING_SPEED_MPS;
+}
+
+/**
+ * Unless a fix reports movement, the threshold rises: a parked receiver drifts by about its accuracy, and after a long
+ * silence it may send one stray fix. The anchor stays, so real movement is still counted at a later fix.
+ */
+function isJitter(anchor: Fix, previousFix: Fix, fix: Fix): boolean {
+  const driftM = 2 * ((anchor.accuracyM ?? 0) + (fix.accuracyM ?? 0));
+  const strayM = fix.at - previousFix.at > MIN_GAP_MS ? MAX_STRAY_M : 0;
+  return getDistanceM(anchor, fix) < (isMoving(fix) ? MIN_SEGMENT_M : Math.max(MIN_SEGMENT_M, driftM, strayM));
 }
 
 /** Splits a long segment, so that each jurisdiction along it is credited with its part. */
@@ -64,41 +82,71 @@ function splitSegment(from: Fix, to: Fix, distanceM: number): CountedPoint[] {
   });
 }
 
+function startLeg({ state, points }: OdometerResult, fix: Fix): void {
+  state.anchorBeforeJump = state.anchor;
+  state.anchor = fix;
+  points.push({ ...fix, miles: 0 });
+}
+
+/** Starts a leg at the first usable fix. Any driving before a late one is unknown. */
+function acceptFirstFix(result: OdometerResult, fix: Fix): void {
+  if (fix.at - result.state.trackingSince > MIN_GAP_MS) result.hasGap = true;
+  startLeg(result, fix);
+}
+
+/** Moves the anchor without credit. Just after Start or Resume, that only corrects the receiver's first fix. */
+function acceptJump(result: OdometerResult, anchor: Fix, fix: Fix): void {
+  const { state } = result;
+  if (fix.at - state.trackingSince > MIN_GAP_MS) state.uncreditedM += getDistanceM(anchor, fix);
+  if (state.uncreditedM > METRES_PER_MILE) result.hasGap = true;
+  startLeg(result, fix);
+}
+
+function countSegment(result: OdometerResult, from: Fix, fix: Fix): void {
+  const distanceM = getDistanceM(from, fix);
+  if (fix.at - from.at > MIN_GAP_MS && distanceM > METRES_PER_MILE) result.hasGap = true;
+  for (const point of splitSegment(from, fix, distanceM)) result.points.push(point);
+  result.state.anchor = fix;
+  result.state.anchorBeforeJump = null;
+}
+
+/** Returns false when the fix is dropped as an outlier. */
+function applyFix(result: OdometerResult, fix: Fix): boolean {
+  const { anchor, anchorBeforeJump, lastPlausibleFix, consecutiveOutliers } = result.state;
+  if (!anchor || !lastPlausibleFix) {
+    acceptFirstFix(result, fix);
+  } else if (!isTooFast(lastPlausibleFix, fix)) {
+    if (!isJitter(anchor, lastPlausibleFix, fix)) countSegment(result, anchor, fix);
+  } else if (anchorBeforeJump && isMoving(fix) && !isTooFast(anchorBeforeJump, fix)) {
+    // The jump was a burst of outliers after all, and the truck is back on its earlier course.
+    result.points.push({ ...anchorBeforeJump, miles: 0 });
+    countSegment(result, anchorBeforeJump, fix);
+  } else if (consecutiveOutliers + 1 >= MAX_CONSECUTIVE_OUTLIERS) {
+    acceptJump(result, anchor, fix);
+  } else {
+    return false;
+  }
+  return true;
+}
+
 export function advanceOdometer(previousState: OdometerState, fixes: Fix[], nowMs: number): OdometerResult {
   const state = { ...previousState };
-  const result: OdometerResult = { state, points: [], dropReasons: [], hasGap: false, hasJump: false };
+  const result: OdometerResult = { state, points: [], dropReasons: [], hasGap: false };
 
   for (const fix of [...fixes].sort((first, second) => first.at - second.at)) {
-    const { anchor, lastPlausibleFix, trackingSince, lastFixAt } = state;
-    const rejectingFilter = findRejectingFilter(fix, { trackingSince, lastFixAt, nowMs });
+    const rejectingFilter = findRejectingFilter(fix, { ...state, nowMs });
     if (rejectingFilter) {
       result.dropReasons.push(rejectingFilter);
       continue;
     }
     state.lastFixAt = fix.at;
-
-    const isOutlier = lastPlausibleFix !== null && isTooFast(lastPlausibleFix, fix);
-    if (isOutlier && state.consecutiveOutliers + 1 < MAX_CONSECUTIVE_OUTLIERS) {
+    if (applyFix(result, fix)) {
+      state.consecutiveOutliers = 0;
+      state.lastPlausibleFix = fix;
+    } else {
       state.consecutiveOutliers += 1;
       result.dropReasons.push('excessive_speed');
-      continue;
     }
-    state.consecutiveOutliers = 0;
-    state.lastPlausibleFix = fix;
-
-    // Consecutive outliers mean that the anchor was the wrong one, so it moves without credit.
-    if (!anchor || isOutlier) {
-      if (anchor && getDistanceM(anchor, fix) > METRES_PER_MILE) result.hasJump = true;
-      state.anchor = fix;
-      result.points.push({ ...fix, miles: 0 });
-      continue;
-    }
-
-    const distanceM = getDistanceM(anchor, fix);
-    if (isJitter(anchor, fix, distanceM)) continue;
-    if (fix.at - anchor.at > MIN_GAP_MS && distanceM > METRES_PER_MILE) result.hasGap = true;
-    for (const point of splitSegment(anchor, fix, distanceM)) result.points.push(point);
-    state.anchor = fix;
   }
   return result;
 }

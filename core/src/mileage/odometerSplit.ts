@@ -2,7 +2,7 @@ import type { Jurisdiction } from '../jurisdictions/codes';
 import { sumDecimals } from '../numbers/sumDecimals';
 import { buildShiftMiles, createMeasuredRow, type ShiftMiles } from './shiftMiles';
 
-export interface SplitEntry {
+interface SplitEntry {
   jurisdiction: Jurisdiction | null;
   /** `null` takes the remainder. */
   miles: number | null;

@@ -6,11 +6,13 @@ import { getOdometerMiles, type JurisdictionMiles, type ShiftData } from '../rec
 export const MIN_UNACCOUNTED_MILES = 1;
 /** Miles are shown to one decimal, so a typed value within this distance of the real one means all of it. */
 export const DISPLAY_TOLERANCE_MILES = 0.05;
+const FLOAT_TOLERANCE_MILES = 1e-9;
+const ODOMETER_ERROR_RATIO = 0.03;
 
 export type ShiftMiles = Pick<ShiftData, 'miles' | 'totalMiles'>;
 
 export function createMeasuredRow(jurisdiction: Jurisdiction | null, miles: number): JurisdictionMiles {
-  return { jurisdiction, miles, adjusted: false, measuredMiles: null };
+  return { jurisdiction, miles, adjusted: false, measuredMiles: null, assignedMiles: 0 };
 }
 
 /** Drops empty rows and derives the total, so that the two can never disagree. */
@@ -40,15 +42,17 @@ export function addMeasuredMiles(
   return replaceRow(rows, createMeasuredRow(jurisdiction, getJurisdictionMiles(rows, jurisdiction) + miles));
 }
 
-/** Sets one jurisdiction's miles and keeps the measured value. Setting the measured value undoes the adjustment. */
-export function adjustMiles(rows: JurisdictionMiles[], jurisdiction: Jurisdiction | null, miles: number): ShiftMiles {
-  const row = getRow(rows, jurisdiction);
+/** Keeps the measured value beside the new one. Setting the measured value clears the adjustment. */
+function setRowMiles(row: JurisdictionMiles, miles: number): JurisdictionMiles {
   const measuredMiles = row.measuredMiles ?? row.miles;
-  const newRow =
-    miles === measuredMiles
-      ? createMeasuredRow(jurisdiction, miles)
-      : { jurisdiction, miles, adjusted: true, measuredMiles };
-  return buildShiftMiles(replaceRow(rows, newRow));
+  const isMeasuredValue = Math.abs(miles - measuredMiles) < FLOAT_TOLERANCE_MILES;
+  return isMeasuredValue
+    ? createMeasuredRow(row.jurisdiction, measuredMiles)
+    : { ...row, miles, adjusted: true, measuredMiles };
+}
+
+export function adjustMiles(rows: JurisdictionMiles[], jurisdiction: Jurisdiction | null, miles: number): ShiftMiles {
+  return buildShiftMiles(replaceRow(rows, setRowMiles(getRow(rows, jurisdiction), miles)));
 }
 
 export function addMiles(rows: JurisdictionMiles[], jurisdiction: Jurisdiction | null, miles: number): ShiftMiles {
@@ -59,29 +63,31 @@ export function addMiles(rows: JurisdictionMiles[], jurisdiction: Jurisdiction |
 export function assignPendingMiles(rows: JurisdictionMiles[], jurisdiction: Jurisdiction, miles: number): ShiftMiles {
   const pendingMiles = getJurisdictionMiles(rows, null);
   const movedMiles = pendingMiles - miles <= DISPLAY_TOLERANCE_MILES ? pendingMiles : miles;
-  return addMiles(addMiles(rows, null, -movedMiles).miles, jurisdiction, movedMiles);
+  const row = getRow(rows, jurisdiction);
+  const markedRows = replaceRow(rows, { ...row, assignedMiles: sumDecimals([row.assignedMiles, movedMiles]) });
+  return addMiles(addMiles(markedRows, jurisdiction, movedMiles).miles, null, -movedMiles);
 }
 
 /** Restores the measured value. Miles that had been assigned from Pending return there instead of disappearing. */
 export function undoAdjustment(rows: JurisdictionMiles[], jurisdiction: Jurisdiction): ShiftMiles {
-  const row = getRow(rows, jurisdiction);
-  const pendingRow = getRow(rows, null);
-  const measuredMiles = row.measuredMiles ?? row.miles;
-  const restored = adjustMiles(rows, jurisdiction, measuredMiles);
-  if (pendingRow.measuredMiles === null || row.miles <= measuredMiles) return restored;
+  const { measuredMiles, miles, assignedMiles } = getRow(rows, jurisdiction);
+  return addMiles(adjustMiles(rows, jurisdiction, measuredMiles ?? miles).miles, null, assignedMiles);
+}
 
-  const pendingMiles = sumDecimals([pendingRow.miles, row.miles, -measuredMiles]);
-  const isFullyReturned = pendingRow.measuredMiles - pendingMiles <= DISPLAY_TOLERANCE_MILES;
-  return adjustMiles(restored.miles, null, isFullyReturned ? pendingRow.measuredMiles : pendingMiles);
+type ShiftDistances = Pick<ShiftData, 'startOdo' | 'endOdo' | 'totalMiles'>;
+
+function getOdometerSurplus({ startOdo, endOdo, totalMiles }: ShiftDistances): number {
+  return startOdo === null || endOdo === null ? 0 : sumDecimals([getOdometerMiles(startOdo, endOdo), -totalMiles]);
 }
 
 /** Miles that the odometer readings show and the shift does not. */
-export function getUnaccountedMiles({
-  startOdo,
-  endOdo,
-  totalMiles,
-}: Pick<ShiftData, 'startOdo' | 'endOdo' | 'totalMiles'>): number {
-  if (startOdo === null || endOdo === null) return 0;
-  const differenceMiles = sumDecimals([getOdometerMiles(startOdo, endOdo), -totalMiles]);
-  return differenceMiles >= MIN_UNACCOUNTED_MILES ? differenceMiles : 0;
+export function getUnaccountedMiles(shift: ShiftDistances): number {
+  const surplusMiles = getOdometerSurplus(shift);
+  return surplusMiles >= MIN_UNACCOUNTED_MILES ? surplusMiles : 0;
+}
+
+/** Miles that the shift has and the odometer does not, as on a ferry, beyond an odometer's own error. */
+export function getExcessMiles(shift: ShiftDistances): number {
+  const excessMiles = -getOdometerSurplus(shift);
+  return excessMiles > MIN_UNACCOUNTED_MILES + shift.totalMiles * ODOMETER_ERROR_RATIO ? excessMiles : 0;
 }

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
-export type NumberErrorCode = 'number_invalid' | 'number_negative' | 'number_ambiguous';
-export type DecimalResult = { value: Big } | { error: NumberErrorCode };
+type NumberErrorCode = 'number_invalid' | 'number_negative' | 'number_ambiguous';
+type DecimalResult = { value: Big } | { error: NumberErrorCode };
 
 /** Interprets text such as `2,400`, where the only separator is followed by exactly three digits. */
 export type SeparatorRule = (separator: string, integerDigits: string) => 'grouping' | 'decimal' | 'ambiguous';

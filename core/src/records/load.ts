@@ -25,7 +25,7 @@ export const stopSchema = z.object({
 });
 
 /** The array index is the order of the stops. */
-export const stopsSchema = z
+const stopsSchema = z
   .array(stopSchema)
   .max(MAX_STOPS_PER_LOAD, 'too_many_stops')
   .refine((stops) => stops.some((stop) => stop.kind === 'pickup'), 'pickup_required')

@@ -20,6 +20,8 @@ const jurisdictionMilesSchema = z.object({
   adjusted: z.boolean(),
   /** The value before the first adjustment; `null` while `adjusted` is false. */
   measuredMiles: milesSchema.nullable().default(null),
+  /** The part of an adjustment that was moved here from Pending. */
+  assignedMiles: milesSchema.default(0),
 });
 
 /** Rounded to 0.001 mi, so that floating-point error cannot push an exact 1,500 over the limit. */

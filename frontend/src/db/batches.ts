@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 
 /** Large enough to amortize a statement, and small enough for SQLite's limit of 32,766 parameters. */
-export const ROWS_PER_STATEMENT = 500;
+const ROWS_PER_STATEMENT = 500;
 
 export function splitIntoBatches<Item>(items: Item[]): Item[][] {
   return chunk(items, ROWS_PER_STATEMENT);

@@ -7,7 +7,7 @@ import { runBestEffort } from './failures';
 
 const REQUEST_ID_PREFIX = 'request:';
 
-export interface Notifier {
+interface Notifier {
   /** Asks for permission to notify. A refusal blocks nothing. */
   register(): Promise<void>;
   /** Calls `callback` when the user opens a message. */

@@ -1,4 +1,4 @@
-export type LocalErrorCode =
+type LocalErrorCode =
   | 'network'
   | 'account_changed'
   | 'storage_full'

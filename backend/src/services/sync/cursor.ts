@@ -1,6 +1,6 @@
 import { HttpError } from '../../httpError';
 
-export interface Cursor {
+interface Cursor {
   /** Every record with a counter up to this one has been sent to the phone. */
   position: number;
   /** The highest counter that the phone has been told about, its own accepted writes included. */

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { describeValidationError } from '../../httpError';
 
 /** A submitted row: valid, or already rejected. */
-export type ParsedRow = { change: Change; rejection?: undefined } | { change?: undefined; rejection: ChangeResult };
+type ParsedRow = { change: Change; rejection?: undefined } | { change?: undefined; rejection: ChangeResult };
 
 interface StoredState {
   records: Map<string, Change>;

@@ -1,5 +1,5 @@
 import type { ExpenseCategory } from '@hubmile/core/records/expense';
-import type { LoadStatus, Stop } from '@hubmile/core/records/load';
+import type { LoadStatus } from '@hubmile/core/records/load';
 import type { DriverRequestStatus } from '../../db/repositories/requestRepository';
 import type { TonedIcon } from '../base/Icon';
 
@@ -17,11 +17,6 @@ export const LOAD_STATUS_ICONS: Record<LoadStatus, TonedIcon> = {
   in_transit: { icon: 'navigate', tone: 'info' },
   delivered: { icon: 'checkmark-circle', tone: 'success' },
   cancelled: { icon: 'close-circle', tone: 'danger' },
-};
-
-export const STOP_ICONS: Record<Stop['kind'], TonedIcon> = {
-  pickup: { icon: 'arrow-up-circle', tone: 'brand' },
-  delivery: { icon: 'arrow-down-circle', tone: 'success' },
 };
 
 export const REQUEST_STATUS_ICONS: Record<DriverRequestStatus, TonedIcon> = {

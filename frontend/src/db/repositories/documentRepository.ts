@@ -47,7 +47,7 @@ export function addAttachment(attachments: Attachment[], added: Attachment): Att
   return [...attachments.filter(({ role }) => role !== 'receipt' || added.role !== 'receipt'), added];
 }
 
-export interface AttachmentChanges {
+interface AttachmentChanges {
   previous: Attachment[];
   next: Attachment[];
 }

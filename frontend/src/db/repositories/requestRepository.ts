@@ -6,7 +6,7 @@ import type { Executor } from '../database';
 import { requestOutbox } from '../schema/local';
 import { expenses, recordStamps, requests } from '../schema/records';
 
-export type OutboxEntry = typeof requestOutbox.$inferSelect;
+type OutboxEntry = typeof requestOutbox.$inferSelect;
 export type DriverRequestStatus = RequestStatus | 'waiting' | 'refused';
 
 /** A request as its driver sees it, whether or not it has reached the server. */

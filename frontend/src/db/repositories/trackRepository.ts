@@ -7,7 +7,7 @@ import { recordings, trackPoints } from '../schema/local';
 import { countRows } from './sqlHelpers';
 
 export type Recording = typeof recordings.$inferSelect;
-export type TrackPoint = typeof trackPoints.$inferSelect;
+type TrackPoint = typeof trackPoints.$inferSelect;
 
 export async function createRecording(db: Executor, shiftId: string, odometer: OdometerState): Promise<void> {
   await db.insert(recordings).values({ shiftId, odometer, resolvedMiles: [], lastResolvedPointId: 0, queuedMiles: 0 });

@@ -4,6 +4,7 @@ import { Button } from '../../components/base/Button';
 import { DeleteButton } from '../../components/base/DeleteButton';
 import { DocumentsEditor } from '../../components/documents/DocumentsEditor';
 import { FormTextField } from '../../components/fields/TextField';
+import { UnitNumberField } from '../../components/fields/UnitNumberField';
 import { Grid } from '../../components/layout/Grid';
 import { Footer, Screen, ScrollBody } from '../../components/layout/Screen';
 import { LoadField } from '../../components/records/LoadField';
@@ -78,15 +79,7 @@ function ExpenseEditor({ source }: { source: EditorSource<ExpenseFormValues> }) 
         />
         <Grid>
           <LoadField value={values.loadId} onChange={(loadId) => setValue('loadId', loadId)} />
-          {values.category === 'fuel' && (
-            <FormTextField
-              control={control}
-              name="unitNumber"
-              label={t('common.unit')}
-              placeholder={t('common.optional')}
-              autoCapitalize="characters"
-            />
-          )}
+          {values.category === 'fuel' && <UnitNumberField control={control} name="unitNumber" />}
         </Grid>
         <FormTextField control={control} name="note" label={t('expenses.note')} multiline />
         <DocumentsEditor acceptsReceipt attachments={values.attachments} onChange={setAttachments} />

@@ -1,12 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { columnMappingSchema, MAPPED_FIELDS, type ColumnMapping } from '@hubmile/core/fuelCards/layouts';
+import {
+  columnMappingSchema,
+  FILE_VOLUME_UNITS,
+  MAPPED_FIELDS,
+  type ColumnMapping,
+} from '@hubmile/core/fuelCards/layouts';
 import type { StatementTable } from '@hubmile/core/fuelCards/statementTable';
 import { uniqBy } from 'es-toolkit';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Banner } from '../../components/base/Banner';
 import { Button } from '../../components/base/Button';
-import { SegmentedControl } from '../../components/fields/SegmentedControl';
 import { SelectField } from '../../components/fields/SelectField';
 import { Footer, ScrollBody } from '../../components/layout/Screen';
 import { useLocale } from '../../hooks/useLocale';
@@ -25,7 +29,7 @@ const BLANK_MAPPING: z.input<typeof formSchema> = {
   product: null,
   vendor: null,
   unit: null,
-  volumeUnit: 'gallons',
+  volumeUnit: 'local',
 };
 
 interface ColumnMatcherProps {
@@ -70,12 +74,9 @@ export function ColumnMatcher({ table: { header, rows }, mapping, onSubmit }: Co
           control={control}
           name="volumeUnit"
           render={({ field }) => (
-            <SegmentedControl<ColumnMapping['volumeUnit']>
-              label={t('expenses.volume')}
-              options={[
-                { value: 'gallons', label: t('ifta.gallons') },
-                { value: 'litres', label: t('fuelCards.litres') },
-              ]}
+            <SelectField<ColumnMapping['volumeUnit']>
+              label={t('fuelCards.volumeUnitLabel')}
+              options={FILE_VOLUME_UNITS.map((value) => ({ value, label: t(`fuelCards.volumeUnit.${value}`) }))}
               value={field.value}
               onChange={field.onChange}
             />

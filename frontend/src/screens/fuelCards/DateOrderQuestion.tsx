@@ -5,8 +5,6 @@ import { ListRow } from '../../components/layout/ListRow';
 import { ScrollBody } from '../../components/layout/Screen';
 import { useLocale } from '../../hooks/useLocale';
 
-const DATE_ORDERS: DateOrder[] = ['month_first', 'day_first'];
-
 export function DateOrderQuestion({
   example,
   onAnswer,
@@ -19,11 +17,11 @@ export function DateOrderQuestion({
     <ScrollBody>
       <Banner tone="info" message={t('fuelCards.dateQuestion', { text: example.text })} />
       <RowGroup>
-        {DATE_ORDERS.map((order) => (
+        {example.readings.map(({ order, date }) => (
           <ListRow
             key={order}
             icon="calendar"
-            title={formatDate(example.readings[order])}
+            title={formatDate(date)}
             hint={t(`fuelCards.dateOrder.${order}`)}
             onPress={() => onAnswer(order)}
           />

@@ -1,10 +1,11 @@
 import type { SkippedRow } from '@hubmile/core/fuelCards/errors';
 import type { PlannedEntry } from '@hubmile/core/fuelCards/importPlan';
-import type { Statement } from '@hubmile/core/fuelCards/statement';
+import { getStatementRange, type Statement } from '@hubmile/core/fuelCards/statement';
 import { isTruckFuel } from '@hubmile/core/ifta/activity';
 import { useNavigation } from '@react-navigation/native';
 import { sumBy } from 'es-toolkit';
 import { useCallback } from 'react';
+import { AppText } from '../../components/base/AppText';
 import { Button } from '../../components/base/Button';
 import { StatTiles } from '../../components/figures/StatTiles';
 import { GroupedList } from '../../components/layout/GroupedList';
@@ -57,7 +58,8 @@ interface ImportPreviewProps {
 }
 
 export function ImportPreview({ statement: { entries, skippedRows }, onEditMapping }: ImportPreviewProps) {
-  const { t, formatMoney, formatNumber, formatVolume } = useLocale();
+  const { t, formatMoney, formatNumber, formatVolume, formatDate } = useLocale();
+  const { from: firstDate, to: lastDate } = getStatementRange(entries) ?? {};
   const navigation = useNavigation();
   const account = useAccount();
   const showToast = useToast();
@@ -94,6 +96,11 @@ export function ImportPreview({ statement: { entries, skippedRows }, onEditMappi
                 },
               ]}
             />
+            {firstDate && lastDate && (
+              <AppText color="textMuted">
+                {formatDate(firstDate)} – {formatDate(lastDate)}
+              </AppText>
+            )}
             {onEditMapping && <Button variant="tinted" label={t('fuelCards.editMapping')} onPress={onEditMapping} />}
           </Column>
         );

@@ -18,6 +18,8 @@ export function FindingRow({ finding }: { finding: Finding }) {
   const isShift = 'shift' in finding;
   const { id } = isShift ? finding.shift : finding.expense;
   const updateRecord = useRecordUpdate(isShift ? 'shift' : 'expense', id);
+  // An open shift can still gain a gap, which an early review would hide.
+  const canReview = !isShift || (finding.kind !== 'pending_miles' && finding.shift.state === 'ended');
   const isBlocking = isBlockingFinding(finding);
 
   const recordText = isShift
@@ -45,7 +47,7 @@ export function FindingRow({ finding }: { finding: Finding }) {
         <AppText variant="hint" color="textSecondary">
           {t(`checks.${finding.kind}.hint`, { miles: isShift && formatDistance(finding.miles) })}
         </AppText>
-        {finding.kind !== 'pending_miles' && (
+        {canReview && (
           <Button
             variant="tinted"
             icon="checkmark-done"

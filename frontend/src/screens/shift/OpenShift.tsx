@@ -1,7 +1,7 @@
 import { addMeasuredMiles, buildShiftMiles } from '@hubmile/core/mileage/shiftMiles';
 import type { Shift } from '@hubmile/core/records/shift';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/base/Banner';
 import { Button } from '../../components/base/Button';
@@ -29,7 +29,7 @@ import { MilesBars } from './MilesBars';
 import { ShiftStateBadge } from './ShiftStateBadge';
 import { TrackingWarnings } from './TrackingWarnings';
 
-function LiveProgress({ shift }: { shift: Shift }) {
+function LiveProgress({ shift, children }: { shift: Shift; children: ReactNode }) {
   const { t, formatFixed } = useLocale();
   const isOnline = useIsOnline();
   const { data: recording } = useLiveQuery(useCallback((db) => findRecording(db, shift.id), [shift.id]));
@@ -53,6 +53,7 @@ function LiveProgress({ shift }: { shift: Shift }) {
       </HeroCard>
       {!isOnline && <Banner tone="info" icon="cloud-offline" message={t('shift.offlineHint')} />}
       <RouteMap shift={shift} position={recording.odometer.anchor} />
+      {children}
       <MilesBars rows={miles} />
     </>
   );
@@ -88,25 +89,26 @@ export function OpenShift({ shift, hasSecondOpenShift }: { shift: Shift; hasSeco
       <ScrollBody>
         {hasSecondOpenShift && <Banner tone="warning" message={t('shift.secondOpenShift')} />}
         {resumeRefusal && <LocationRefusalBanner refusal={resumeRefusal} />}
-        <LiveProgress shift={shift} />
-        <Row align="stretch">
-          <Button
-            variant="tinted"
-            grows
-            icon="water"
-            label={t('shift.fuelStop')}
-            onPress={() => navigation.navigate('ExpenseEditor', {})}
-          />
-          {isActive && (
+        <LiveProgress shift={shift}>
+          <Row align="stretch">
             <Button
               variant="tinted"
               grows
-              icon="swap-horizontal"
-              label={t('shift.switchLoad')}
-              onPress={() => setOpenSheet('switchLoad')}
+              icon="water"
+              label={t('shift.fuelStop')}
+              onPress={() => navigation.navigate('ExpenseEditor', {})}
             />
-          )}
-        </Row>
+            {isActive && (
+              <Button
+                variant="tinted"
+                grows
+                icon="swap-horizontal"
+                label={t('shift.switchLoad')}
+                onPress={() => setOpenSheet('switchLoad')}
+              />
+            )}
+          </Row>
+        </LiveProgress>
       </ScrollBody>
       <Footer>
         {isActive ? (

@@ -7,6 +7,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../components/base/Button';
 import { FormTextField } from '../../components/fields/TextField';
+import { UnitNumberField } from '../../components/fields/UnitNumberField';
 import { Card } from '../../components/layout/Card';
 import { Grid } from '../../components/layout/Grid';
 import { Column } from '../../components/layout/Stack';
@@ -54,13 +55,7 @@ export function StartShiftCard({ lastUnitNumber }: { lastUnitNumber: string }) {
   return (
     <Card style={{ paddingBottom: SPACING.tiny }}>
       <Grid minColumnWidth={110}>
-        <FormTextField
-          control={control}
-          name="unitNumber"
-          label={t('common.unit')}
-          placeholder={t('common.optional')}
-          autoCapitalize="characters"
-        />
+        <UnitNumberField control={control} name="unitNumber" />
         <FormTextField
           control={control}
           name="startOdo"

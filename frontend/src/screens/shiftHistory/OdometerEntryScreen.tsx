@@ -11,6 +11,7 @@ import { IconButton } from '../../components/base/IconButton';
 import { DateField } from '../../components/fields/DateField';
 import { JurisdictionField } from '../../components/fields/JurisdictionField';
 import { FormTextField } from '../../components/fields/TextField';
+import { UnitNumberField } from '../../components/fields/UnitNumberField';
 import { Card } from '../../components/layout/Card';
 import { Grid } from '../../components/layout/Grid';
 import { Footer, Screen, ScrollBody } from '../../components/layout/Screen';
@@ -115,13 +116,7 @@ function OdometerForm({ shiftId, defaultValues }: { shiftId: string | undefined;
             name="startDate"
             render={({ field }) => <DateField label={t('common.date')} value={field.value} onChange={field.onChange} />}
           />
-          <FormTextField
-            control={control}
-            name="unitNumber"
-            label={t('common.unit')}
-            placeholder={t('common.optional')}
-            autoCapitalize="characters"
-          />
+          <UnitNumberField control={control} name="unitNumber" />
         </Grid>
         <Grid minColumnWidth={136}>
           <FormTextField control={control} name="startOdo" label={t('history.startOdometer')} inputMode="decimal" />

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { Shift } from '@hubmile/core/records/shift';
 import { useForm } from 'react-hook-form';
 import { FormTextField } from '../../components/fields/TextField';
+import { UnitNumberField } from '../../components/fields/UnitNumberField';
 import { Grid } from '../../components/layout/Grid';
 import { FormSheet } from '../../components/overlays/FormSheet';
 import { useLocale } from '../../hooks/useLocale';
@@ -28,7 +29,7 @@ export function ReadingsSheet({ shift, onClose }: { shift: Shift; onClose: () =>
       onSubmit={saveReadings}
       onClose={onClose}
     >
-      <FormTextField control={control} name="unitNumber" label={t('common.unit')} autoCapitalize="characters" />
+      <UnitNumberField control={control} name="unitNumber" />
       <Grid>
         <FormTextField control={control} name="startOdo" label={t('history.startOdometer')} inputMode="decimal" />
         <FormTextField control={control} name="endOdo" label={t('history.endOdometer')} inputMode="decimal" />

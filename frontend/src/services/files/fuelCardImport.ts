@@ -1,10 +1,9 @@
 import { addCalendarDays } from '@hubmile/core/calendar/calendarDate';
 import { planImport, type PlannedEntry } from '@hubmile/core/fuelCards/importPlan';
 import type { ColumnMapping } from '@hubmile/core/fuelCards/layouts';
-import type { StatementEntry } from '@hubmile/core/fuelCards/statement';
+import { getStatementRange, type StatementEntry } from '@hubmile/core/fuelCards/statement';
 import { readStatementTable, type StatementTable } from '@hubmile/core/fuelCards/statementTable';
 import { MAX_FILE_BYTES } from '@hubmile/core/records/limits';
-import { uniq } from 'es-toolkit';
 import { getColumnMappingValue } from '../../db/accountValues';
 import type { Executor } from '../../db/database';
 import { findRecords } from '../../db/recordTables';
@@ -38,12 +37,11 @@ export async function pickFuelCardFile({ device, database }: AccountContext): Pr
 }
 
 export async function readImportPlan(db: Executor, entries: StatementEntry[]): Promise<PlannedEntry[]> {
-  const dates = uniq(entries.map((entry) => entry.expense.date)).sort();
-  const [firstDate, lastDate] = [dates[0], dates.at(-1)];
-  if (!firstDate || !lastDate) return [];
+  const dates = getStatementRange(entries);
+  if (!dates) return [];
   const nearbyExpenses = await listExpensesInRange(db, {
-    from: addCalendarDays(firstDate, -1),
-    to: addCalendarDays(lastDate, 1),
+    from: addCalendarDays(dates.from, -1),
+    to: addCalendarDays(dates.to, 1),
   });
   // Looked up by id as well, because the driver may have changed an imported expense's date.
   const importedBefore = await findRecords(

@@ -37,7 +37,7 @@ export async function recordBatch(
   if (!recording) return null;
   const { shiftId } = recording;
 
-  const { state, points, dropReasons, hasGap, hasJump } = advanceOdometer(recording.odometer, fixes, nowMs);
+  const { state, points, dropReasons, hasGap } = advanceOdometer(recording.odometer, fixes, nowMs);
   const latestFix = state.lastPlausibleFix === recording.odometer.lastPlausibleFix ? null : state.lastPlausibleFix;
   await insertTrackPoints(db, shiftId, points);
   await updateRecording(db, shiftId, {
@@ -45,8 +45,6 @@ export async function recordBatch(
     dropReason: latestFix ? null : (dropReasons.at(-1) ?? null),
     queuedMiles: recording.queuedMiles + sumBy(points, (point) => point.miles),
   });
-  // A jump before the first mile only corrects the receiver's first fix.
-  const hadMiles = recording.queuedMiles + sumBy(recording.resolvedMiles, (row) => row.miles) > 0;
-  if (hasGap || (hasJump && hadMiles)) await records.updateRecord(db, 'shift', shiftId, { hasGap: true });
+  if (hasGap) await records.updateRecord(db, 'shift', shiftId, { hasGap });
   return latestFix && { latestFix, needsLookup: isLookupDue(recording, latestFix, nowMs) };
 }

@@ -15,7 +15,6 @@ const DELAYS_SECONDS = {
 };
 
 type ReminderName = keyof typeof DELAYS_SECONDS;
-export type Reminders = ReturnType<typeof createReminders>;
 
 /** Reminders are scheduled ahead, so they fire even after the system kills the app. A failure never stops tracking. */
 export function createReminders(device: Device, i18n: I18n) {
