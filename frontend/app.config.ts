@@ -86,7 +86,8 @@ export default {
         locationWhenInUsePermission: english.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, and the App Store rejects such a binary without a purpose string.
+        motionUsagePermission: english.ios.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         isAndroidBackgroundLocationEnabled: false,

@@ -40,5 +40,7 @@ await runCleanup();
 logger.info({ signal: await shutdownSignal }, 'shutting down');
 clearInterval(cleanupTimer);
 setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+// A keep-alive connection that is busy now would otherwise go on serving new requests.
+server.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
 await once(server.close(), 'close');
 await context.dataSource.destroy();

@@ -50,7 +50,7 @@ export function createSystemTray(clock: Clock) {
   };
   const links: Links = {
     onLink: incomingLinks.subscribe,
-    openAppSettings: async () =>
+    openSettings: async () =>
       showNotification('settings', 'Phone settings', 'Change the location permission in this panel.'),
   };
 

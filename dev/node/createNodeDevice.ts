@@ -32,7 +32,7 @@ export function createNodeDevice(directory: string, overrides: Partial<Device> =
     },
     lifecycle: { isForeground: () => true, onChange: () => noop },
     network: { isOnline: async () => true, onChange: () => noop },
-    links: { onLink: () => noop, openAppSettings: rejectWithoutUser },
+    links: { onLink: () => noop, openSettings: rejectWithoutUser },
     sqlite: createNodeSqlite(),
     secureStore: {
       getItem: async (key) => secrets.get(key) ?? null,

@@ -48,7 +48,7 @@ async function submitSampleRequest(
   const id = randomUUID();
   const hasReceipt = 'hasReceipt' in sample;
   await pushChanges(driver, [expense]);
-  await postRequest(driver, { id, expenseId: expense.id, writeId: expense.writeId, hasReceipt });
+  await postRequest(driver, { id, expenseId: expense.id, writeId: expense.writeId, receiptDocumentId: null });
   if (hasReceipt) await postReceipt(driver, id, await openAsBlob(SAMPLE_RECEIPT_URL));
   if ('decision' in sample)
     await postRequestAction(

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DOUBLE_TAP_MS } from '../../frontend/src/theme/tokens';
 import { buildChange, buildExpense, buildShift } from '../support/records';
 import { expect, test } from './support/fixtures';
 
@@ -75,6 +76,7 @@ test('check 6: pause', async ({ phone }) => {
   await phone.tapButton('Pause');
   await phone.expectText('Paused');
   await phone.driveRoute('5 mi further north');
+  await phone.page.waitForTimeout(DOUBLE_TAP_MS);
   await phone.tapButton('Resume');
   await phone.expectText('Tracking');
   await phone.endShift();

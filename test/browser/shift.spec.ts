@@ -28,6 +28,26 @@ test('fixes redraw only the Shift screen', async ({ phone }) => {
   expect((await mutations.jsonValue()).filter((text) => /\d/.test(text))).toEqual([]);
 });
 
+test('the second half of a double tap on Pause does not resume', async ({ phone }) => {
+  await phone.startShift();
+  await phone.page.clock.setFixedTime(Date.now());
+  await phone.tapButtons('Pause', 'Resume');
+  await phone.driveRoute('12 mi in Kansas');
+  await phone.expectText(/Paused.*Miles this shift0\.0/);
+});
+
+test('odometer entry starts with what was typed for the shift', async ({ phone }) => {
+  await phone.fillFields({ Unit: '42', Odometer: '5000' });
+  await phone.tapButton('Enter odometer readings instead');
+  await expect(phone.getField('Start odometer')).toHaveValue('5000');
+});
+
+test('a date in the future is refused', async ({ phone }) => {
+  await phone.tapButton('Enter odometer readings instead');
+  await phone.pickDate('Date', '2099-12-30');
+  await expect(phone.page.getByRole('alert')).toContainText('Dec 30, 2099 is in the future');
+});
+
 test('a revoked permission is announced, and the shift goes on when it returns', async ({ phone }) => {
   await phone.startShift();
   await phone.driveRoute('12 mi in Kansas');

@@ -59,6 +59,18 @@ describe('documents', () => {
     await pollStoredFiles().toEqual([]);
   });
 
+  it("keeps the file when a later edit undoes another device's deletion", async () => {
+    const { id, receipt } = await phone.saveExpenseWithReceipt();
+    await phone.syncNow();
+    const tablet = await createTestPhone(server.url, user);
+    await tablet.write((db, records) => deleteWithAttachments(db, records, { parentType: 'expense', parentId: id }));
+    await tablet.syncNow();
+    phone.state.clockErrorMs = 5000;
+    await phone.updateRecord('expense', id, { note: 'Edited' });
+    await phone.syncNow();
+    expect(await phone.read((db) => listAttachments(db, [id]))).toMatchObject([receipt]);
+  });
+
   it('at launch, deletes a staged file that no record or draft refers to', async () => {
     const { receipt } = await phone.saveExpenseWithReceipt();
     const [drafted] = [await phone.stageFile(), await phone.stageFile()];

@@ -1,10 +1,13 @@
 import { getYearRange } from '@hubmile/core/calendar/calendarDate';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { saveAttachments } from '../../frontend/src/db/repositories/documentRepository';
 import { getMonthlyFigures } from '../../frontend/src/db/repositories/earningsRepository';
 import { listDriverRequests } from '../../frontend/src/db/repositories/requestRepository';
+import { countUnsent } from '../../frontend/src/db/repositories/syncRepository';
+import { PDF_BYTES } from '../support/api';
 import { buildExpense } from '../support/records';
 import { startSuiteServer } from '../support/suiteServer';
-import { createTestPhone, failWithNetworkError } from '../support/testPhone';
+import { createTestPhone, failWithNetworkError, failWithStatus } from '../support/testPhone';
 
 const server = await startSuiteServer();
 
@@ -60,6 +63,42 @@ it('does not send a waiting request to the next fleet', async () => {
   expect(await phone.read((db) => listDriverRequests(db, {}))).toMatchObject([
     { status: 'refused', errorCode: 'not_in_fleet' },
   ]);
+});
+
+describe("when a proxy refuses a request's receipt", () => {
+  let expense, passThrough;
+  beforeEach(async () => {
+    passThrough = phone.state.interceptRequest;
+    phone.state.interceptRequest = (config, forwardRequest) =>
+      config.url.endsWith('/receipt') ? failWithStatus(413) : forwardRequest();
+    expense = await phone.saveExpenseWithReceipt({ requestsReimbursement: true });
+    await phone.syncNow();
+    phone.state.interceptRequest = passThrough;
+  });
+  const retryUpload = async () => phone.account.sync.retryRefused((await listFleetRequests())[0].id);
+
+  it('needs attention', async () => {
+    expect(await phone.read(countUnsent)).toEqual({ unsentCount: 1, refusedCount: 1 });
+  });
+
+  it('uploads it on a retry', async () => {
+    await retryUpload();
+    expect(await listFleetRequests()).toMatchObject([{ receiptRemoteId: expect.any(String) }]);
+  });
+
+  it('never uploads a receipt that was attached afterwards', async () => {
+    const next = [await phone.stageFile(PDF_BYTES)];
+    await phone.write((db, records) =>
+      saveAttachments(
+        db,
+        records,
+        { parentType: 'expense', parentId: expense.id },
+        { previous: [expense.receipt], next },
+      ),
+    );
+    await retryUpload();
+    expect(await listFleetRequests()).toMatchObject([{ receiptRemoteId: null }]);
+  });
 });
 
 it('notifies once of a decision', async () => {

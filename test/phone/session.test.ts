@@ -1,6 +1,5 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { AxiosError } from 'axios';
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createNodeDevice } from '../../dev/node/createNodeDevice';
@@ -11,7 +10,7 @@ import { countExpenses } from '../../frontend/src/db/repositories/expenseReposit
 import { buildDrive } from '../support/driving';
 import { buildChange, buildExpense } from '../support/records';
 import { startSuiteServer } from '../support/suiteServer';
-import { createTestPhone, failWithNetworkError } from '../support/testPhone';
+import { createTestPhone, failWithNetworkError, failWithStatus } from '../support/testPhone';
 
 const server = await startSuiteServer();
 const PAST_ACCESS_EXPIRY_MS = 16 * 60_000;
@@ -23,8 +22,6 @@ beforeEach(async () => {
 });
 
 const waitForSignOut = () => vi.waitUntil(() => phone.services.session.store.getState().endReason, { timeout: 10_000 });
-const failWithStatus = (status) => () =>
-  Promise.reject(new AxiosError('Failed', '', undefined, undefined, { status, data: '<html>' }));
 
 async function revokeSessions() {
   await server.query('DELETE FROM sessions WHERE user_id = $1', [user.id]);
@@ -40,8 +37,8 @@ it('refreshes once for requests that fail together', async () => {
 
 it.each([
   ['a lost response', failWithNetworkError],
-  ['a 503', failWithStatus(503)],
-  ["a captive portal's 401", failWithStatus(401)],
+  ['a 503', () => failWithStatus(503)],
+  ["a captive portal's 401", () => failWithStatus(401)],
 ])('stays signed in when a refresh meets %s', async (_name, failRequest) => {
   server.clock.offsetMs = PAST_ACCESS_EXPIRY_MS;
   const passThrough = phone.state.interceptRequest;

@@ -1,7 +1,11 @@
 import { once, uniq } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { syncStateValue } from '../../frontend/src/db/accountValues';
 import { listEvents } from '../../frontend/src/db/repositories/eventRepository';
 import { countUnsent } from '../../frontend/src/db/repositories/syncRepository';
+import { findRecording } from '../../frontend/src/db/repositories/trackRepository';
+import { recordings } from '../../frontend/src/db/schema/local';
+import { expenseFormSchema, readExpenseSource, saveExpense } from '../../frontend/src/screens/expenses/expenseForm';
 import { getNextSyncDelayMs } from '../../frontend/src/services/sync/syncTriggers';
 import { endRemoteShift } from '../../frontend/src/services/tracking/shiftTransitions';
 import { buildDrive, START_MS } from '../support/driving';
@@ -74,6 +78,61 @@ describe('a row that the server refuses', () => {
     await phone.updateRecord('expense', refused.id, { amountCents: 1 });
     await phone.syncNow();
     expect(await phone.read(countUnsent)).toEqual({ unsentCount: 0, refusedCount: 0 });
+  });
+});
+
+it('keeps a field that was pulled while the editor was open', async () => {
+  const { id } = await phone.saveRecord('expense', buildExpense());
+  await syncInOrder(phone, tablet);
+  const { savedValues } = await phone.read((db) => readExpenseSource(db, phone.account, { expenseId: id }));
+  await tablet.updateRecord('expense', id, { gallons: 102 });
+  await syncInOrder(tablet, phone);
+  await saveExpense(phone.account, id, expenseFormSchema.parse({ ...savedValues, note: 'Edited' }), savedValues);
+  expect(await phone.findRecord('expense', id)).toMatchObject({ gallons: 102, note: 'Edited' });
+});
+
+it('does not take the clock offset from a response that waited an hour', async () => {
+  runDuringRequest('/sync', () => Object.assign(phone.state, { clockErrorMs: 3_600_000 }));
+  await phone.syncNow();
+  expect(Math.abs((await phone.read(syncStateValue.read)).clockOffsetMs)).toBeLessThan(60_000);
+});
+
+describe('a shift that the tablet last saw at 2 miles, of 20', () => {
+  let shiftId;
+  beforeEach(async () => {
+    shiftId = await phone.startShift();
+    await phone.deliverFixes(buildDrive(-12, -10));
+    await syncInOrder(phone, tablet);
+  });
+  const driveRest = () => phone.deliverFixes(buildDrive(-10, 8, { startSeconds: 120 }));
+  const endFromTablet = () => tablet.write((db, records) => endRemoteShift(db, records, shiftId, START_MS));
+  const EXPECTED_SHIFT = { state: 'ended', totalMiles: expect.closeTo(20) };
+
+  it('keeps its miles when the tablet ends and then edits it', async () => {
+    await driveRest();
+    await phone.services.tracking.endShift();
+    await endFromTablet();
+    await tablet.updateRecord('shift', shiftId, { reviewed: true });
+    await syncInOrder(tablet, phone, tablet);
+    expect(await tablet.findRecord('shift', shiftId)).toMatchObject(EXPECTED_SHIFT);
+  });
+
+  it('ends although the server has a later write of it', async () => {
+    await driveRest();
+    await phone.services.tracking.pauseShift();
+    await phone.syncNow();
+    await endFromTablet();
+    await tablet.syncNow();
+    expect((await user.pullRecords())[shiftId].data).toMatchObject(EXPECTED_SHIFT);
+  });
+
+  it('is not overwritten by a recording that a backup brought along', async () => {
+    const recording = await phone.read((db) => findRecording(db, shiftId));
+    await tablet.write((db) => db.insert(recordings).values(recording));
+    await driveRest();
+    await phone.services.tracking.endShift();
+    await syncInOrder(phone, tablet, tablet);
+    expect((await user.pullRecords())[shiftId].data).toMatchObject(EXPECTED_SHIFT);
   });
 });
 

@@ -112,6 +112,7 @@ describe('requests', () => {
   it.each([
     ['an edit', { note: 'Edited' }, 'withdrawn'],
     ['a deletion', null, 'withdrawn'],
+    ['a new receipt', { revision: 1 }, 'withdrawn'],
     ['an IFTA review', { reviewed: true }, 'pending'],
   ])('after %s of the expense', async (_name, fields, expectedStatus) => {
     const request = await driver.submitRequest();
@@ -213,6 +214,14 @@ describe('account deletion', () => {
     await owner.post('/fleet/transfer', { userId: driver.id });
     await owner.sendRequest('DELETE', '/account');
     expect(await server.findTablesContaining(owner.id)).toEqual([]);
+  });
+
+  it('leaves no request behind when the former fleet is deleted at the same time', async () => {
+    const request = await driver.submitRequest();
+    await owner.post(`${request.path}/approve`);
+    await driver.post('/fleet/leave');
+    await Promise.all([driver.sendRequest('DELETE', '/account'), owner.sendRequest('DELETE', '/fleet')]);
+    expect(await server.findTablesContaining(request.id)).toEqual([]);
   });
 
   it('is refused to a manager', async () => {

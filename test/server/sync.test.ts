@@ -74,6 +74,13 @@ it('refuses a stamp from the future, and accepts its replacement', async () => {
   ]);
 });
 
+it("accepts the successor of a stored stamp after the server's clock is set back", async () => {
+  const change = buildExpenseChange();
+  await user.syncChanges([change]);
+  server.clock.offsetMs = -10 * 60_000;
+  expect(listOutcomes(await user.syncChanges([buildEdit(change, {}, 1)]))).toEqual([200]);
+});
+
 it('refuses a second open shift', async () => {
   await user.syncChanges([buildOpenShift()]);
   expect(listOutcomes(await user.syncChanges([buildOpenShift()]))).toEqual(['shift_open']);

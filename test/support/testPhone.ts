@@ -18,6 +18,11 @@ export function failWithNetworkError(): never {
   throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
 }
 
+/** Fails as a proxy does, with a body that is not the API's. */
+export function failWithStatus(status: number): never {
+  throw new AxiosError('Failed', '', undefined, undefined, { status, data: '<html>' });
+}
+
 function createControlledDevice(apiUrl: string, directories, state) {
   const base = createNodeDevice(directories.documents);
   const sendHttp = getAdapter('http');

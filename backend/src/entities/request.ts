@@ -21,7 +21,7 @@ export const RequestEntity = new EntitySchema<RequestRow>({
     vendor: { type: 'text' },
     note: { type: 'text' },
     amountCents: { name: 'amount_cents', type: 'integer' },
-    hasReceipt: { name: 'has_receipt', type: 'boolean' },
+    receiptDocumentId: { name: 'receipt_document_id', type: 'uuid', nullable: true },
     receiptRemoteId: { name: 'receipt_remote_id', type: 'uuid', nullable: true },
     status: { type: 'text' },
     reason: { type: 'text', nullable: true },

@@ -90,7 +90,7 @@ export class InitialSchema1799400000000 implements MigrationInterface {
         "vendor" text NOT NULL,
         "note" text NOT NULL,
         "amount_cents" integer NOT NULL,
-        "has_receipt" boolean NOT NULL,
+        "receipt_document_id" uuid,
         "receipt_remote_id" uuid,
         "status" text NOT NULL,
         "reason" text,

@@ -22,7 +22,7 @@ export const submitRequestSchema = z.object({
   writeId: idSchema,
   /** When set, the request is refused unless the driver is still in this fleet. */
   fleetId: idSchema.optional(),
-  hasReceipt: z.boolean().default(false),
+  receiptDocumentId: idSchema.nullable().default(null),
 });
 
 const timestampParameterSchema = z.coerce.number().pipe(timestampSchema);

@@ -28,6 +28,17 @@ export interface Layout {
 /** `local` is gallons in the US and litres elsewhere. */
 export const FILE_VOLUME_UNITS = ['local', 'gallons', 'litres'] as const;
 
+export const MAPPED_FIELDS = [
+  'date',
+  'jurisdiction',
+  'volume',
+  'amount',
+  'unitPrice',
+  'product',
+  'vendor',
+  'unit',
+] as const;
+
 const MEASURE_HEADERS = ['Currency', 'Currency Code', 'UOM', 'Unit of Measure'];
 const optionalHeaderSchema = z.string().nullable();
 
@@ -46,20 +57,16 @@ export const columnMappingSchema = z
     /** `null` when the file does not say: rows in the US are gallons, and rows elsewhere are skipped. */
     volumeUnit: z.enum(FILE_VOLUME_UNITS).nullable(),
   })
-  .refine((mapping) => mapping.amount !== null || mapping.unitPrice !== null, { path: ['amount'], error: 'required' });
+  .refine((mapping) => mapping.amount !== null || mapping.unitPrice !== null, { path: ['amount'], error: 'required' })
+  .superRefine((mapping, context) => {
+    for (const field of MAPPED_FIELDS) {
+      const isShared = MAPPED_FIELDS.some((other) => other !== field && mapping[other] === mapping[field]);
+      if (mapping[field] !== null && isShared)
+        context.addIssue({ code: 'custom', path: [field], message: 'column_reused' });
+    }
+  });
 
 export type ColumnMapping = z.infer<typeof columnMappingSchema>;
-
-export const MAPPED_FIELDS = [
-  'date',
-  'jurisdiction',
-  'volume',
-  'amount',
-  'unitPrice',
-  'product',
-  'vendor',
-  'unit',
-] as const;
 
 export function createMappedLayout(mapping: ColumnMapping): Layout {
   return {

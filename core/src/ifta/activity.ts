@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { Jurisdiction } from '../jurisdictions/codes';
-import { sumDecimals } from '../numbers/sumDecimals';
+import { sumDecimals } from '../numbers/decimals';
 import type { Expense, ExpenseData } from '../records/expense';
 import type { Shift } from '../records/shift';
 

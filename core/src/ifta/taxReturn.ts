@@ -4,6 +4,7 @@ import { sortBy, sumBy } from 'es-toolkit';
 import { addCalendarDays, isInRange, type DateRange } from '../calendar/calendarDate';
 import { getQuarterRange, type Quarter } from '../calendar/quarter';
 import { isIftaMember, type Jurisdiction } from '../jurisdictions/codes';
+import { roundDecimal } from '../numbers/decimals';
 import { groupActivityByJurisdiction, sumActivity, sumPendingMiles, type QuarterRecords } from './activity';
 import type { DatedRate, QuarterRates, TaxRate } from './rates';
 
@@ -37,11 +38,6 @@ export interface TaxReturn {
 
 type PeriodTotals = Partial<TaxRate> & Pick<ReturnLine, 'jurisdiction' | 'period' | 'miles' | 'taxPaidGallons'>;
 
-function roundToWhole(value: Big | number): number {
-  // Adding zero turns a negative zero, which would print as "-0.00", into zero.
-  return new Big(value).round().toNumber() + 0;
-}
-
 function listRatePeriods(
   quarter: Quarter,
   jurisdiction: Jurisdiction,
@@ -74,15 +70,15 @@ function sumByRatePeriod(quarter: Quarter, records: QuarterRecords, table: RateT
         period,
         rate,
         surcharge,
-        miles: roundToWhole(miles),
-        taxPaidGallons: roundToWhole(gallons),
+        miles: roundDecimal(miles),
+        taxPaidGallons: roundDecimal(gallons),
       };
     });
   });
 }
 
 function computeTaxCents(gallons: number | null, rate: string | null): number | null {
-  return gallons === null || rate === null ? null : roundToWhole(new Big(rate).times(gallons).times(100));
+  return gallons === null || rate === null ? null : roundDecimal(new Big(rate).times(gallons).times(100));
 }
 
 function buildLines({ rate: baseRate, surcharge, ...totals }: PeriodTotals, mpg: number | null): ReturnLine[] {
@@ -90,7 +86,7 @@ function buildLines({ rate: baseRate, surcharge, ...totals }: PeriodTotals, mpg:
     return [{ ...totals, kind: 'outside_ifta', taxableGallons: 0, netGallons: 0, rate: null, taxCents: 0 }];
   }
   const rate = baseRate ?? null;
-  const taxableGallons = mpg === null ? null : roundToWhole(new Big(totals.miles).div(mpg));
+  const taxableGallons = mpg === null ? null : roundDecimal(new Big(totals.miles).div(mpg));
   const netGallons = taxableGallons === null ? null : taxableGallons - totals.taxPaidGallons;
   const taxLine: ReturnLine = {
     ...totals,
@@ -120,7 +116,7 @@ function buildLines({ rate: baseRate, surcharge, ...totals }: PeriodTotals, mpg:
 
 export function computeTaxReturn(quarter: Quarter, records: QuarterRecords, table: RateTable | null): TaxReturn {
   const periodTotals = sumByRatePeriod(quarter, records, table);
-  const totalMiles = sumBy(periodTotals, (totals) => totals.miles) + roundToWhole(sumPendingMiles(records.shifts));
+  const totalMiles = sumBy(periodTotals, (totals) => totals.miles) + roundDecimal(sumPendingMiles(records.shifts));
   const totalGallons = sumBy(periodTotals, (totals) => totals.taxPaidGallons);
   const roundedMpg = totalGallons > 0 ? new Big(totalMiles).div(totalGallons).round(2).toNumber() : 0;
   const mpg = roundedMpg > 0 ? roundedMpg : null;

@@ -1,19 +1,16 @@
 import { expect, it } from 'vitest';
 import { buildLoad, buildStop } from '../../../test/support/records';
-import { deriveLoadStatus, getRevenueDate } from './loadProgress';
+import { getRevenueDate, toggleStop } from './loadProgress';
 
 it.each([
-  ['planned', [true, false], 'in_transit'],
-  ['in_transit', [true, true], 'delivered'],
-  ['delivered', [true, false], 'in_transit'],
-  ['cancelled', [true, true], 'cancelled'],
-])('moves a %s load with stops done %j to %s', (status, doneFlags, expected) => {
-  expect(
-    deriveLoadStatus(
-      status,
-      doneFlags.map((done) => ({ done })),
-    ),
-  ).toBe(expected);
+  ['planned', [false, false], 0, 'in_transit'],
+  ['in_transit', [true, false], 1, 'delivered'],
+  ['delivered', [true, true], 1, 'in_transit'],
+  ['delivered', [false, false], 0, 'delivered'],
+  ['cancelled', [true, false], 1, 'cancelled'],
+])('for a %s load with stops done %j, toggling stop %i gives %s', (status, doneFlags, toggledIndex, expected) => {
+  const stops = doneFlags.map((done, id) => ({ id, done }));
+  expect(toggleStop({ status, stops }, toggledIndex).status).toBe(expected);
 });
 
 it('dates revenue by the last delivery', () => {

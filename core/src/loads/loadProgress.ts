@@ -16,8 +16,12 @@ export function getRevenueDate({ status, stops }: LoadData): CalendarDate | null
 }
 
 /** The status that follows from ticking or unticking a stop. */
-export function deriveLoadStatus(currentStatus: LoadStatus, stops: Pick<Stop, 'done'>[]): LoadStatus {
-  if (currentStatus === 'cancelled') return currentStatus;
+export function deriveLoadStatus(
+  currentStatus: LoadStatus,
+  stops: Pick<Stop, 'done'>[],
+  wasTicked: boolean,
+): LoadStatus {
+  if (currentStatus === 'cancelled' || (currentStatus === 'delivered' && wasTicked)) return currentStatus;
   if (stops.length > 1 && stops.at(-1)?.done) return 'delivered';
   return currentStatus === 'delivered' || stops.some((stop) => stop.done) ? 'in_transit' : currentStatus;
 }
@@ -27,5 +31,6 @@ export function toggleStop(
   stopId: string,
 ): Pick<LoadData, 'stops' | 'status'> {
   const stops = load.stops.map((stop) => (stop.id === stopId ? { ...stop, done: !stop.done } : stop));
-  return { stops, status: deriveLoadStatus(load.status, stops) };
+  const wasTicked = stops.some((stop) => stop.id === stopId && stop.done);
+  return { stops, status: deriveLoadStatus(load.status, stops, wasTicked) };
 }

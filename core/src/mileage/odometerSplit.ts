@@ -1,5 +1,5 @@
 import type { Jurisdiction } from '../jurisdictions/codes';
-import { sumDecimals } from '../numbers/sumDecimals';
+import { sumDecimals } from '../numbers/decimals';
 import { buildShiftMiles, createMeasuredRow, type ShiftMiles } from './shiftMiles';
 
 interface SplitEntry {

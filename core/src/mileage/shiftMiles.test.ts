@@ -6,6 +6,7 @@ import {
   createMeasuredRow,
   getJurisdictionMiles,
   getUnaccountedMiles,
+  removeJurisdiction,
   undoAdjustment,
 } from './shiftMiles';
 
@@ -23,7 +24,11 @@ it('returns to Pending only the miles that the undone row took from it', () => {
 });
 
 it('keeps a removed jurisdiction as an adjustment to zero', () => {
-  expect(adjustMiles(ROWS, 'KS', 0).miles[0]).toMatchObject({ miles: 0, adjusted: true, measuredMiles: 12 });
+  expect(removeJurisdiction(ROWS, 'KS').miles[0]).toMatchObject({ miles: 0, adjusted: true, measuredMiles: 12 });
+});
+
+it('returns assigned miles to Pending when their jurisdiction is removed', () => {
+  expect(removeJurisdiction(assignPendingMiles(ROWS, 'NE', 8).miles, 'NE').miles).toEqual(ROWS);
 });
 
 it('assigns all Pending miles when given their rounded value', () => {

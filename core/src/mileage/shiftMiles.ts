@@ -1,5 +1,5 @@
 import type { Jurisdiction } from '../jurisdictions/codes';
-import { sumDecimals } from '../numbers/sumDecimals';
+import { sumDecimals } from '../numbers/decimals';
 import { getOdometerMiles, type JurisdictionMiles, type ShiftData } from '../records/shift';
 
 /** An odometer shows whole miles, so a smaller difference is rounding. */
@@ -72,6 +72,11 @@ export function assignPendingMiles(rows: JurisdictionMiles[], jurisdiction: Juri
 export function undoAdjustment(rows: JurisdictionMiles[], jurisdiction: Jurisdiction): ShiftMiles {
   const { measuredMiles, miles, assignedMiles } = getRow(rows, jurisdiction);
   return addMiles(adjustMiles(rows, jurisdiction, measuredMiles ?? miles).miles, null, assignedMiles);
+}
+
+/** Sets the measured miles to zero, as an adjustment. Miles assigned from Pending return there. */
+export function removeJurisdiction(rows: JurisdictionMiles[], jurisdiction: Jurisdiction): ShiftMiles {
+  return adjustMiles(undoAdjustment(rows, jurisdiction).miles, jurisdiction, 0);
 }
 
 type ShiftDistances = Pick<ShiftData, 'startOdo' | 'endOdo' | 'totalMiles'>;

@@ -16,7 +16,7 @@ it.each([
   ['2.400', 'number_ambiguous'], ['-5', 'number_negative'], ['-$5', 'number_negative'], ['(5.00)', 'number_negative'],
   ['$1,000,000.01', 'amount_too_large'], ['9'.repeat(400), 'amount_too_large'], ['0.125', 'amount_too_precise'],
   ['1,2,3', 'number_invalid'], ['12 50', 'number_invalid'], ['1e3', 'number_invalid'], ['1$2', 'number_invalid'],
-  ['$', 'number_invalid'],
+  ['$', 'number_invalid'], ['2,4000', 'number_ambiguous'], ['1234,560', 'number_ambiguous'],
 ])('reads the amount %j as %j', (text, expected) => {
   expect(parseText(amountTextSchema, text)).toBe(expected);
 });

@@ -12,10 +12,15 @@ const classifyWholeNumberSeparator: SeparatorRule = (separator) => (separator ==
 const classifyVolumeSeparator: SeparatorRule = (separator, integerDigits) =>
   separator === ',' && integerDigits === '1' ? 'ambiguous' : 'decimal';
 
+/** `2,4000` and `1234,567` are likelier a slip in the thousands than decimals. */
+const MISPLACED_COMMA = /\d,\d{4}|\d{4},\d{3}/;
+
 function createDecimalTextSchema(unitPattern: RegExp, classifySeparator: SeparatorRule) {
   return z.string().transform((text, context): Big | null => {
     if (text.trim() === '') return null;
-    const result = parseDecimal(text.replace(unitPattern, ''), classifySeparator);
+    const result = MISPLACED_COMMA.test(text)
+      ? { error: 'number_ambiguous' }
+      : parseDecimal(text.replace(unitPattern, ''), classifySeparator);
     if ('value' in result) return result.value;
     context.addIssue({ code: 'custom', message: result.error });
     return z.NEVER;

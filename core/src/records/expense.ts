@@ -17,6 +17,8 @@ export const expenseSchema = z.object({
   /** Applies only when `category` is `fuel`. Only `truck` counts for IFTA. */
   fuelKind: z.enum(FUEL_KINDS).default('truck'),
   note: noteSchema,
+  /** Rises with an edit that no other field shows, such as a new receipt. */
+  revision: z.int().min(0).default(0),
   loadId: idSchema.nullable().default(null),
   unitNumber: nameSchema.nullable().default(null),
   /** The driver dismissed this record's pre-filing checks. */

@@ -21,8 +21,8 @@ export const requestSchema = z.object({
   vendor: nameSchema,
   note: noteSchema,
   amountCents: centsSchema,
-  /** The expense had a receipt at submission. While `receiptRemoteId` is null, its upload is outstanding. */
-  hasReceipt: z.boolean(),
+  /** The receipt at submission, and the only file that may be uploaded. It is outstanding until `receiptRemoteId` is set. */
+  receiptDocumentId: idSchema.nullable(),
   receiptRemoteId: idSchema.nullable(),
   status: z.enum(REQUEST_STATUSES),
   reason: noteSchema.nullable(),

@@ -60,6 +60,8 @@ export const shiftSchema = z
     endOdo: odometerSchema.nullable().default(null),
     /** Part of the shift had no GPS fixes, so its miles are an estimate. */
     hasGap: z.boolean().default(false),
+    /** Another device ended the shift, and the recording device has not reported its final miles. */
+    endedRemotely: z.boolean().default(false),
     /** The driver dismissed this record's pre-filing checks. */
     reviewed: z.boolean().default(false),
   })

@@ -11,9 +11,9 @@ import { findRecord, findStamps, storeChanges } from './recordTables';
 export type RecordUpdate<Type extends ClientRecordType> =
   Partial<RecordData<Type>> | ((current: StoredRecord<Type>) => Partial<RecordData<Type>>);
 
-interface WriteOptions {
-  /** Stamps the write just after the previous one, so that any concurrent write from another device wins over it. */
-  yieldsToOtherDevices?: boolean;
+/** Such a write is stamped just after the previous one, so that the recording phone's miles win if it returns. */
+function yieldsToRecordingDevice(data: object | null): boolean {
+  return data !== null && 'endedRemotely' in data && data.endedRemotely === true;
 }
 
 export type RecordWriter = ReturnType<typeof createRecordWriter>;
@@ -30,16 +30,15 @@ export function createRecordWriter({ syncClock, createUuid }: Pick<Device, 'sync
     db: Executor,
     type: ClientRecordType,
     entries: { id: string; data: object | null }[],
-    options: WriteOptions = {},
   ): Promise<void> {
     if (entries.length === 0) return;
-    const nowMs = options.yieldsToOtherDevices ? 0 : await getCorrectedTime(db);
+    const nowMs = await getCorrectedTime(db);
     const previousStamps = await findStamps(
       db,
       entries.map((entry) => entry.id),
     );
     const changes = entries.map(({ id, data }) => {
-      const updatedAt = getNextUpdatedAt(nowMs, previousStamps.get(id)?.updatedAt);
+      const updatedAt = getNextUpdatedAt(yieldsToRecordingDevice(data) ? 0 : nowMs, previousStamps.get(id)?.updatedAt);
       return changeSchema.parse({ type, id, updatedAt, writeId: createUuid(), deleted: data === null, data });
     });
     await storeChanges(db, changes, { dirty: true });
@@ -63,12 +62,11 @@ export function createRecordWriter({ syncClock, createUuid }: Pick<Device, 'sync
       type: Type,
       id: string,
       update: RecordUpdate<Type>,
-      options?: WriteOptions,
     ): Promise<void> {
       const current = await findRecord(db, type, id);
       if (!current) throw new AppError('record_missing');
       const data = { ...current, ...(typeof update === 'function' ? update(current) : update) };
-      await writeRecords(db, type, [{ id, data }], options);
+      await writeRecords(db, type, [{ id, data }]);
     },
 
     deleteRecords: (db: Executor, type: ClientRecordType, ids: string[]) =>

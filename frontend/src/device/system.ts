@@ -26,5 +26,5 @@ export interface NetworkMonitor {
 export interface Links {
   /** Delivers the link that launched the app, if any, and then each incoming link. */
   onLink(listener: (url: string) => void): Unsubscribe;
-  openAppSettings(): Promise<void>;
+  openSettings(page: 'app' | 'location'): Promise<void>;
 }

@@ -29,6 +29,10 @@ export function useDeviceId(): string {
   return useStore(useApp().stores.settings, (state) => state.settings?.deviceId ?? '');
 }
 
+export function useHasOpenShift(): boolean {
+  return useStore(useApp().stores.settings, (state) => Boolean(state.settings?.recordingUserId));
+}
+
 export function useConfirmation() {
   return useStore(useApp().stores.overlays, (state) => state.requestConfirmation);
 }

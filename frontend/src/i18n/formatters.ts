@@ -1,4 +1,5 @@
 import { languageSchema } from '@hubmile/core/account/user';
+import { roundDecimal } from '@hubmile/core/numbers/decimals';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
@@ -40,8 +41,10 @@ function createFormatters(language: string) {
     formatMoney: (cents: number) => getMoneyFormat(2).format(cents / 100),
     /** Omits zero cents: $2,400. */
     formatShortMoney: (cents: number) => getMoneyFormat(cents % 100 === 0 ? 0 : 2).format(cents / 100),
-    formatNumber: (value: number, maxDecimals = 0) => getNumberFormat(maxDecimals).format(value),
-    formatFixed: (value: number, decimals: number) => getFixedFormat(decimals).format(value),
+    // Rounded first, because Intl on iOS rounds halves to even.
+    formatNumber: (value: number, maxDecimals = 0) =>
+      getNumberFormat(maxDecimals).format(roundDecimal(value, maxDecimals)),
+    formatFixed: (value: number, decimals: number) => getFixedFormat(decimals).format(roundDecimal(value, decimals)),
     formatDay: createDateFormatter(patterns.day),
     formatWeekday: createDateFormatter(`${patterns.weekday}, ${patterns.day}`),
     formatDate: createDateFormatter(patterns.date),

@@ -18,7 +18,7 @@ export type StackRoutes = {
   FuelCardImport: undefined;
   ShiftHistory: undefined;
   ShiftDetail: { shiftId: string };
-  OdometerEntry: { shiftId?: string };
+  OdometerEntry: { shiftId?: string; typedValues?: { unitNumber: string; startOdo: string; loadId: string | null } };
   IftaReturn: { quarter: Quarter };
   IftaChecks: { quarter: Quarter };
   Earnings: undefined;

@@ -1,8 +1,9 @@
 import { parseResetToken } from '@hubmile/core/account/resetLink';
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 import { editorDraftValue } from '../db/accountValues';
-import { useServices } from '../hooks/useApp';
+import { useApp, useServices } from '../hooks/useApp';
 import type { Account } from '../services/account/openAccount';
 import { runBestEffort } from '../services/failures';
 import type { StackRoutes } from './routes';
@@ -19,18 +20,22 @@ async function reopenDraft(navigation: Navigation, account: Account): Promise<vo
 /** Opens the screen for a reset link, a tapped notification, or an editor that was open when the app was killed. */
 export function useExternalNavigation(navigation: Navigation | null, account: Account | null): void {
   const { device, notifier } = useServices();
+  // Android dismisses a modal whose screen is covered, without telling JavaScript.
+  const runAfterModals = useStore(useApp().stores.overlays, (state) => state.runAfterModals);
 
   useEffect(() => {
     if (!navigation) return;
     return device.links.onLink((url) => {
       const token = parseResetToken(url);
-      if (token) navigation.navigate('ResetPassword', { token });
+      if (token) runAfterModals(() => navigation.navigate('ResetPassword', { token }));
     });
-  }, [navigation, device]);
+  }, [navigation, device, runAfterModals]);
 
   useEffect(() => {
     if (!navigation || !account) return;
     void runBestEffort(device, reopenDraft(navigation, account));
-    return notifier.onMessage(({ requestId }) => navigation.navigate('RequestDetail', { requestId }));
-  }, [navigation, account, device, notifier]);
+    return notifier.onMessage(({ requestId }) =>
+      runAfterModals(() => navigation.navigate('RequestDetail', { requestId })),
+    );
+  }, [navigation, account, device, notifier, runAfterModals]);
 }

@@ -6,7 +6,7 @@ import { AppError, isDiskFullError } from '../utils/appError';
 export function getErrorCode(error: unknown): string {
   if (isDiskFullError(error)) return 'storage_full';
   if (error instanceof AppError) return error.code;
-  if (error instanceof ApiError) return error.code ?? 'server_error';
+  if (error instanceof ApiError) return error.code ?? (error.status === 413 ? 'request_too_large' : 'server_error');
   return 'unknown';
 }
 

@@ -24,10 +24,12 @@ interface OverlayState {
   showToast: (toast: Toast | null) => void;
   /** Returns a function that unregisters the modal. */
   registerModal: (id: string) => () => void;
+  /** Runs `action` now, or when the last open modal closes. */
+  runAfterModals: (action: () => void) => void;
 }
 
 export function createOverlayStore() {
-  return createStore<OverlayState>((set, get) => ({
+  return createStore<OverlayState>((set, get, store) => ({
     dialog: null,
     toast: null,
     modalIds: [],
@@ -43,6 +45,15 @@ export function createOverlayStore() {
       }),
 
     showToast: (toast) => set({ toast }),
+
+    runAfterModals(action) {
+      if (get().modalIds.length === 0) return action();
+      const unsubscribe = store.subscribe(({ modalIds }) => {
+        if (modalIds.length > 0) return;
+        unsubscribe();
+        action();
+      });
+    },
 
     registerModal(id) {
       set({ modalIds: [...get().modalIds, id] });

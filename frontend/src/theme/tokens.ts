@@ -32,3 +32,5 @@ export const TYPOGRAPHY = {
 export const RADII = { tag: 8, control: 12, card: 16, sheet: 20 };
 export const SPACING = { tiny: 4, small: 8, gap: 12, gutter: 16, section: 24 };
 export const SIZES = { touchTarget: 48, input: 50, primaryButton: 58, tabBar: 65, dialogWidth: 480, contentWidth: 800 };
+/** The longest interval between the two taps of a double tap. */
+export const DOUBLE_TAP_MS = 600;

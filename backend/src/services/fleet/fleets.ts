@@ -41,11 +41,11 @@ export function createFleet({ dataSource, clock }: ServerContext, ownerId: strin
   });
 }
 
-/** Members, and former members whose requests are still pending. */
+/** Members, and former members with requests. */
 async function findUsersAffectedByDeletion(manager: EntityManager, fleetId: string): Promise<string[]> {
   const users = await manager.query<{ id: string }[]>(
     `SELECT id FROM users WHERE fleet_id = $1
-     UNION SELECT driver_id FROM requests WHERE fleet_id = $1 AND status = 'pending'`,
+     UNION SELECT driver_id FROM requests WHERE fleet_id = $1 AND driver_id IS NOT NULL`,
     [fleetId],
   );
   return users.map((user) => user.id);

@@ -28,7 +28,7 @@ export function storeReceipt(
 
     const receiptRemoteId = randomUUID();
     await manager.insert(ReceiptEntity, { requestId, fleetId, ...file });
-    await updateRequests(manager, [request], { hasReceipt: true, receiptRemoteId }, clock.now());
+    await updateRequests(manager, [request], { receiptRemoteId }, clock.now());
     return receiptRemoteId;
   });
 }

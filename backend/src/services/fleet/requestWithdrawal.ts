@@ -20,7 +20,7 @@ export async function withdrawPendingRequests(
   await updateRequests(
     manager,
     requests,
-    { status: 'withdrawn', statusChangedAt: nowMs, reason, hasReceipt: false, receiptRemoteId: null },
+    { status: 'withdrawn', statusChangedAt: nowMs, reason, receiptDocumentId: null, receiptRemoteId: null },
     nowMs,
   );
   return requests.length;
@@ -40,12 +40,10 @@ export function withdrawRequest(
   });
 }
 
-/** Marking an expense as reviewed for IFTA is not an edit. A rewrite with equal data is: it signals a new receipt. */
+/** Marking an expense as reviewed for IFTA is not an edit. */
 function isExpenseEdit(change: Change, previous: Change | undefined): boolean {
-  if (change.type !== 'expense' || previous?.type !== 'expense') return false;
-  const isReviewToggle =
-    previous.data !== null && isEqual(change.data, { ...previous.data, reviewed: !previous.data.reviewed });
-  return !isReviewToggle;
+  if (change.type !== 'expense' || !previous) return false;
+  return !isEqual({ ...change.data, reviewed: false }, { ...previous.data, reviewed: false });
 }
 
 export async function withdrawRequestsOfEditedExpenses(

@@ -18,7 +18,7 @@ export function submitRequest(
   driverId: string,
   submission: RequestSubmission,
 ): Promise<RequestRow> {
-  const { id, expenseId, writeId, hasReceipt } = submission;
+  const { id, expenseId, writeId, receiptDocumentId } = submission;
   const nowMs = clock.now();
   return dataSource.transaction(async (manager) => {
     const driver = await lockUsers(manager, driverId);
@@ -42,7 +42,7 @@ export function submitRequest(
       expenseId,
       driverId,
       driverName: driver.displayName,
-      hasReceipt,
+      receiptDocumentId,
       receiptRemoteId: null,
       status: 'pending',
       reason: null,

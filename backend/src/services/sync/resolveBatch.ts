@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@hubmile/core/api/errors';
 import { changeSchema, MAX_CLOCK_AHEAD_MS, type Change, type ChangeResult } from '@hubmile/core/sync/protocol';
-import { compareStamps } from '@hubmile/core/sync/stamp';
+import { compareStamps, getNextUpdatedAt } from '@hubmile/core/sync/stamp';
 import { partition } from 'es-toolkit';
 import { z } from 'zod';
 import { describeValidationError } from '../../httpError';
@@ -43,10 +43,11 @@ function findReasonToSkip(change: Change, state: StoredState, nowMs: number): Ch
     return createRejection(id, 409, 'type_changed', `id belongs to a record of type ${current.type}.`);
   }
   if (current && compareStamps(change, current) === 0) return { id, status: 200 };
-  if (change.updatedAt > nowMs + MAX_CLOCK_AHEAD_MS) {
+  // The replacement must win over the stored write, and must itself be accepted, even if that write is ahead.
+  const updatedAt = getNextUpdatedAt(nowMs, current?.updatedAt);
+  if (change.updatedAt > Math.max(nowMs + MAX_CLOCK_AHEAD_MS, updatedAt)) {
     const message = `updatedAt is more than ${MAX_CLOCK_AHEAD_MS} ms ahead of the server.`;
-    // The replacement must still win over a stored write from a clock that was only slightly ahead.
-    const updatedAt = Math.max(nowMs, (current?.updatedAt ?? 0) + 1);
+
     return { ...createRejection(id, 409, 'clock_ahead', message), updatedAt };
   }
   if (current && compareStamps(change, current) < 0) return { id, status: 200, current };

@@ -1,6 +1,7 @@
+import { useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { RADII, SIZES, SPACING, type ColorName } from '../../theme/tokens';
+import { DOUBLE_TAP_MS, RADII, SIZES, SPACING, type ColorName } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -38,12 +39,22 @@ export function Button({ label, onPress, variant = 'solid', icon, isLarge, isDis
   const action = useAction(onPress);
   const showsSpinner = isBusy ?? action.isBusy;
   const { foreground, background } = VARIANTS[variant];
+  const lastPressRef = useRef({ label, at: 0 });
+
+  /** A double tap on Pause must not also press the Resume that takes its position. */
+  function handlePress(): void {
+    const lastPress = lastPressRef.current;
+    if (lastPress.label !== label && Math.abs(Date.now() - lastPress.at) < DOUBLE_TAP_MS) return;
+    lastPressRef.current = { label, at: Date.now() };
+    action.runAction();
+  }
+
   return (
     <Touchable
       aria-label={label}
       aria-busy={showsSpinner}
       disabled={isDisabled}
-      onPress={() => action.runAction()}
+      onPress={handlePress}
       style={[
         styles.button,
         background && { backgroundColor: colors[background] },

@@ -1,7 +1,7 @@
 import { toCalendarDate, toLocalDateTime } from '@hubmile/core/calendar/calendarDate';
 import { parseISO } from 'date-fns/parseISO';
 import type { DatePickerProps } from '../../device/views';
-import { useApp } from '../../hooks/useApp';
+import { useApp, useServices, useToast } from '../../hooks/useApp';
 import { useLocale } from '../../hooks/useLocale';
 import type { FieldProps } from './FieldFrame';
 import { PickerField } from './PickerField';
@@ -11,11 +11,25 @@ interface DateFieldProps extends FieldProps {
   /** A `CalendarDate`, or a `LocalDateTime` in `datetime` mode. */
   value: string;
   onChange: (value: string) => void;
+  /** A slip in the year would put a record in the wrong quarter. */
+  refusesFuture?: boolean;
 }
 
-export function DateField({ mode = 'date', value, onChange, ...fieldProps }: DateFieldProps) {
-  const { formatDate, formatDateAndTime } = useLocale();
+export function DateField({ mode = 'date', value, onChange, refusesFuture, ...fieldProps }: DateFieldProps) {
+  const { t, formatDate, formatDateAndTime } = useLocale();
   const { DatePicker } = useApp().views;
+  const { trackingClock } = useServices().device;
+  const showToast = useToast();
+
+  function applyDate(picked: Date): void {
+    const date = toCalendarDate(picked);
+    if (refusesFuture && date > toCalendarDate(trackingClock.now())) {
+      showToast({ tone: 'danger', message: t('common.futureDate', { date: formatDate(date) }) });
+    } else {
+      onChange(mode === 'date' ? date : toLocalDateTime(picked));
+    }
+  }
+
   return (
     <PickerField
       {...fieldProps}
@@ -30,7 +44,7 @@ export function DateField({ mode = 'date', value, onChange, ...fieldProps }: Dat
           onCancel={closePicker}
           onConfirm={(picked) => {
             closePicker();
-            onChange(mode === 'date' ? toCalendarDate(picked) : toLocalDateTime(picked));
+            applyDate(picked);
           }}
         />
       )}

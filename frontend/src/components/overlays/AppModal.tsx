@@ -1,8 +1,7 @@
 import { useEffect, useId, type ReactNode } from 'react';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useApp } from '../../hooks/useApp';
+import { FadingModal } from './FadingModal';
 import { OverlayHost } from './OverlayHost';
 
 export interface AppModalProps {
@@ -18,19 +17,12 @@ export function AppModal({ title, onClose, children }: AppModalProps) {
   useEffect(() => overlays.getState().registerModal(modalId), [overlays, modalId]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
+    <FadingModal title={title} onClose={onClose}>
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
         {children}
         <OverlayHost modalId={modalId} />
       </GestureHandlerRootView>
-    </Modal>
+    </FadingModal>
   );
 }

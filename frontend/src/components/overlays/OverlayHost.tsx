@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Keyboard, Modal, ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useApp, useToast } from '../../hooks/useApp';
@@ -13,6 +12,7 @@ import { Banner } from '../base/Banner';
 import { Button } from '../base/Button';
 import { Card } from '../layout/Card';
 import { Row } from '../layout/Stack';
+import { FadingModal } from './FadingModal';
 
 const TOAST_DURATIONS_MS: Record<Toast['tone'], number> = { success: 3000, info: 5000, danger: 8000 };
 
@@ -20,15 +20,7 @@ function ConfirmationDialog({ title, message, confirmLabel, cancelLabel, isDestr
   const { t } = useLocale();
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      onShow={() => Keyboard.dismiss()}
-      onRequestClose={() => closeDialog(false)}
-    >
+    <FadingModal title={title} onShow={() => Keyboard.dismiss()} onClose={() => closeDialog(false)}>
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.centered}>
         <Card style={styles.dialog}>
           <AppText role="heading" variant="section">
@@ -51,7 +43,7 @@ function ConfirmationDialog({ title, message, confirmLabel, cancelLabel, isDestr
           </Row>
         </Card>
       </ScrollView>
-    </Modal>
+    </FadingModal>
   );
 }
 

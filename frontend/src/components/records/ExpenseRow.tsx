@@ -10,13 +10,21 @@ export function ExpenseRow({ expense }: { expense: ExpenseWithRequest }) {
   const { formatMoney } = useLocale();
   const { getExpenseTitle, describeExpense } = useRecordLabels();
   const navigation = useNavigation();
+  const request = expense.latestRequest;
   return (
     <ListRow
       {...CATEGORY_ICONS[expense.category]}
       title={getExpenseTitle(expense)}
       hint={describeExpense(expense)}
       value={formatMoney(expense.amountCents)}
-      badge={expense.requestStatus && <RequestStatusBadge status={expense.requestStatus} />}
+      badge={
+        request && (
+          <RequestStatusBadge
+            status={request.status}
+            detail={request.amountCents !== expense.amountCents && formatMoney(request.amountCents)}
+          />
+        )
+      }
       onPress={() => navigation.navigate('ExpenseEditor', { expenseId: expense.id })}
     />
   );

@@ -76,13 +76,26 @@ export async function saveAttachments(
   }
 }
 
+/**
+ * Only the device that holds a file deletes its document with the parent. A later edit on that device undoes the
+ * parent's deletion, and the only copy of the receipt must then still exist.
+ */
+export async function deleteLocalAttachments(db: Executor, records: RecordWriter, parentIds: string[]): Promise<void> {
+  const localAttachments = (await listAttachments(db, parentIds)).filter(({ fileName }) => fileName !== null);
+  await records.deleteRecords(
+    db,
+    'document',
+    localAttachments.map(({ id }) => id),
+  );
+}
+
 export async function deleteWithAttachments(
   db: Executor,
   records: RecordWriter,
-  parent: DocumentParent,
+  { parentType, parentId }: DocumentParent,
 ): Promise<void> {
-  await saveAttachments(db, records, parent, { previous: await listAttachments(db, [parent.parentId]), next: [] });
-  await records.deleteRecords(db, parent.parentType, [parent.parentId]);
+  await deleteLocalAttachments(db, records, [parentId]);
+  await records.deleteRecords(db, parentType, [parentId]);
 }
 
 export async function listLocalFileNames(db: Executor): Promise<string[]> {

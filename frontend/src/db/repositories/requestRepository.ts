@@ -3,8 +3,9 @@ import type { ReimbursementRequest, RequestStatus } from '@hubmile/core/records/
 import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
 import { orderBy, pick } from 'es-toolkit';
 import type { Executor } from '../database';
-import { requestOutbox } from '../schema/local';
-import { expenses, recordStamps, requests } from '../schema/records';
+import type { RecordWriter } from '../recordWriter';
+import { failedUploads, localFiles, requestOutbox } from '../schema/local';
+import { documents, expenses, recordStamps, requests } from '../schema/records';
 
 type OutboxEntry = typeof requestOutbox.$inferSelect;
 export type DriverRequestStatus = RequestStatus | 'waiting' | 'refused';
@@ -16,7 +17,7 @@ export type DriverRequest = Pick<
 > &
   Partial<Omit<ReimbursementRequest, 'status'>> & { status: DriverRequestStatus; errorCode?: string | null };
 
-export type ExpenseWithRequest = Expense & { requestStatus: DriverRequestStatus | null };
+export type ExpenseWithRequest = Expense & { latestRequest: DriverRequest | undefined };
 
 interface RequestFilter {
   id?: string;
@@ -56,10 +57,10 @@ export async function findLatestRequest(db: Executor, expenseId: string): Promis
   return latestRequest;
 }
 
-export async function addRequestStatuses(db: Executor, expenseRows: Expense[]): Promise<ExpenseWithRequest[]> {
+export async function addLatestRequests(db: Executor, expenseRows: Expense[]): Promise<ExpenseWithRequest[]> {
   const newestFirst = await listDriverRequests(db, { expenseIds: expenseRows.map((expense) => expense.id) });
-  const latestStatuses = new Map(newestFirst.reverse().map((request) => [request.expenseId, request.status]));
-  return expenseRows.map((expense) => ({ ...expense, requestStatus: latestStatuses.get(expense.id) ?? null }));
+  const latestRequests = new Map(newestFirst.reverse().map((request) => [request.expenseId, request]));
+  return expenseRows.map((expense) => ({ ...expense, latestRequest: latestRequests.get(expense.id) }));
 }
 
 export async function enqueueRequest(db: Executor, entry: Omit<OutboxEntry, 'errorCode'>): Promise<void> {
@@ -94,9 +95,31 @@ export async function listSendableOutboxEntries(db: Executor): Promise<{ entry: 
   return rows.filter((row) => !row.dirty);
 }
 
-export async function listRequestsAwaitingReceipt(db: Executor): Promise<ReimbursementRequest[]> {
-  return db
-    .select()
+/** Receipts on this device that a sent request still lacks. */
+export async function listOutstandingUploads(db: Executor) {
+  const uploads = await db
+    .select({
+      requestId: requests.id,
+      vendor: requests.vendor,
+      fileName: localFiles.fileName,
+      name: documents.name,
+      mime: documents.mime,
+      errorCode: failedUploads.errorCode,
+    })
     .from(requests)
-    .where(and(eq(requests.hasReceipt, true), isNull(requests.receiptRemoteId)));
+    .innerJoin(localFiles, eq(localFiles.documentId, requests.receiptDocumentId))
+    .innerJoin(documents, eq(documents.id, localFiles.documentId))
+    .leftJoin(failedUploads, eq(failedUploads.requestId, requests.id))
+    .where(isNull(requests.receiptRemoteId));
+  // That refusal means that the fleet was deleted, so nobody is waiting for the file.
+  return uploads.filter((upload) => upload.errorCode !== 'request_not_pending');
+}
+
+export async function markUploadFailed(db: Executor, requestId: string, errorCode: string): Promise<void> {
+  await db.insert(failedUploads).values({ requestId, errorCode });
+}
+
+/** Counts as an edit although no field changes, so the server withdraws the expense's pending request. */
+export function reviseExpense(db: Executor, records: RecordWriter, expenseId: string): Promise<void> {
+  return records.updateRecord(db, 'expense', expenseId, ({ revision }) => ({ revision: revision + 1 }));
 }

@@ -5,8 +5,9 @@ import { compareStamps, type Stamp } from '@hubmile/core/sync/stamp';
 import { and, count, eq, inArray, isNotNull, isNull, notInArray } from 'drizzle-orm';
 import type { Executor } from '../database';
 import { findRecords, findStamps, storeChanges, type RecordStamp } from '../recordTables';
-import { requestOutbox } from '../schema/local';
+import { failedUploads, requestOutbox } from '../schema/local';
 import { recordStamps, requests } from '../schema/records';
+import { listOutstandingUploads } from './requestRepository';
 
 const IS_DIRTY = eq(recordStamps.dirty, true);
 
@@ -77,9 +78,10 @@ export async function countUnsent(db: Executor): Promise<{ unsentCount: number; 
     .select({ total: count(), refused: count(requestOutbox.errorCode) })
     .from(requestOutbox)
     .get();
+  const uploads = await listOutstandingUploads(db);
   return {
-    unsentCount: (stamps?.total ?? 0) + (outbox?.total ?? 0),
-    refusedCount: (stamps?.refused ?? 0) + (outbox?.refused ?? 0),
+    unsentCount: (stamps?.total ?? 0) + (outbox?.total ?? 0) + uploads.length,
+    refusedCount: (stamps?.refused ?? 0) + (outbox?.refused ?? 0) + uploads.filter((upload) => upload.errorCode).length,
   };
 }
 
@@ -91,8 +93,9 @@ export async function listRefusedStamps(db: Executor, limit: number): Promise<Re
     .limit(limit);
 }
 
-/** `id` is a record's or an unsent request's. */
+/** `id` is a record's or a request's. */
 export async function clearRefusal(db: Executor, id: string): Promise<void> {
   await db.update(recordStamps).set({ errorCode: null }).where(eq(recordStamps.id, id));
   await db.update(requestOutbox).set({ errorCode: null }).where(eq(requestOutbox.id, id));
+  await db.delete(failedUploads).where(eq(failedUploads.requestId, id));
 }

@@ -51,6 +51,12 @@ export const requestOutbox = sqliteTable('request_outbox', {
   errorCode: text('error_code'),
 });
 
+/** Receipt uploads that are skipped until the driver retries them. */
+export const failedUploads = sqliteTable('failed_uploads', {
+  requestId: text('request_id').primaryKey(),
+  errorCode: text('error_code').notNull(),
+});
+
 export const analyticsEvents = sqliteTable('analytics_events', {
   id: integer('id').primaryKey({ autoIncrement: true }),
   name: text('name').notNull(),

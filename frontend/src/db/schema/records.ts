@@ -8,7 +8,7 @@ import type { RequestStatus } from '@hubmile/core/records/request';
 import type { JurisdictionMiles, ShiftData } from '@hubmile/core/records/shift';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-export function defineBooleanColumn(name: string) {
+function defineBooleanColumn(name: string) {
   return integer(name, { mode: 'boolean' }).notNull();
 }
 
@@ -70,6 +70,7 @@ export const shifts = sqliteTable(
     startOdo: real('start_odo'),
     endOdo: real('end_odo'),
     hasGap: defineBooleanColumn('has_gap'),
+    endedRemotely: defineBooleanColumn('ended_remotely'),
     reviewed: defineBooleanColumn('reviewed'),
   },
   (table) => [
@@ -91,6 +92,7 @@ export const expenses = sqliteTable(
     gallons: real('gallons'),
     fuelKind: text('fuel_kind').$type<FuelKind>().notNull(),
     note: text('note').notNull(),
+    revision: integer('revision').notNull(),
     loadId: text('load_id'),
     unitNumber: text('unit_number'),
     reviewed: defineBooleanColumn('reviewed'),
@@ -129,7 +131,7 @@ export const requests = sqliteTable(
     vendor: text('vendor').notNull(),
     note: text('note').notNull(),
     amountCents: integer('amount_cents').notNull(),
-    hasReceipt: defineBooleanColumn('has_receipt'),
+    receiptDocumentId: text('receipt_document_id'),
     receiptRemoteId: text('receipt_remote_id'),
     status: text('status').$type<RequestStatus>().notNull(),
     reason: text('reason'),
@@ -141,6 +143,6 @@ export const requests = sqliteTable(
   (table) => [
     index('requests_expense').on(table.expenseId),
     index('requests_created').on(table.createdAt),
-    index('requests_receipt').on(table.hasReceipt, table.receiptRemoteId),
+    index('requests_receipt').on(table.receiptRemoteId, table.receiptDocumentId),
   ],
 );

@@ -2,14 +2,18 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { getPendingResultAsync } from 'expo-image-picker';
+import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
+import { getLinkingURL } from 'expo-linking';
+import { addNetworkStateListener } from 'expo-network';
 import * as Notifications from 'expo-notifications';
 import { setItemAsync } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { expoFilePicker } from './filePicker';
 import { hasGoogleMapsKey } from './GoogleMap';
+import { createExpoLinks } from './links';
 import { AndroidDatePicker } from './NativeDatePicker';
+import { expoNetwork } from './network';
 import { expoNotifications } from './notifications';
 import { expoPhotos } from './photos';
 import { expoSecureStore } from './secureStore';
@@ -20,6 +24,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({ DateTimePickerAndro
 jest.mock('expo-document-picker');
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: {}, SaveFormat: { JPEG: 'jpeg' } }));
 jest.mock('expo-image-picker');
+jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn(), addEventListener: jest.fn() }));
+jest.mock('expo-network');
 jest.mock('expo-notifications');
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock',
@@ -95,6 +101,27 @@ it('delivers the notification that launched the app, and clears it', () => {
   expoNotifications.onTap(listener);
   expect(listener).toHaveBeenCalledWith('request:1');
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+it('reports only real changes of connectivity', () => {
+  const listener = jest.fn();
+  expoNetwork.onChange(listener);
+  for (const isConnected of [true, true, false, false, true]) addNetworkStateListener.mock.lastCall[0]({ isConnected });
+  expect(listener.mock.calls.flat()).toEqual([true, false, true]);
+});
+
+it('delivers the launch link once although the UI restarts', () => {
+  const [links, listener] = [createExpoLinks(), jest.fn()];
+  getLinkingURL.mockReturnValue('hubmile://reset-password?token=a');
+  links.onLink(listener);
+  links.onLink(listener);
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+it('says so when an earlier photo pick never settled', async () => {
+  launchCameraAsync.mockReturnValue(new Promise(() => undefined));
+  void expoPhotos.pickPhoto('camera');
+  await expect(expoPhotos.pickPhoto('camera')).rejects.toThrow('picker_busy');
 });
 
 it('does not offer the Google map without a key', () => {

@@ -5,7 +5,7 @@ import { expoFilePicker } from './filePicker';
 import { expoFiles } from './files';
 import { expoDeviceInfo } from './info';
 import { appLifecycle } from './lifecycle';
-import { expoLinks } from './links';
+import { createExpoLinks } from './links';
 import { expoLocation } from './location';
 import { expoNetwork } from './network';
 import { expoNotifications } from './notifications';
@@ -27,7 +27,7 @@ export function createExpoDevice(apiUrl: string | undefined): Device {
     info: expoDeviceInfo,
     lifecycle: appLifecycle,
     network: expoNetwork,
-    links: expoLinks,
+    links: createExpoLinks(),
     sqlite: expoSqlite,
     secureStore: expoSecureStore,
     files: expoFiles,

@@ -1,11 +1,11 @@
-/** Wraps a function that opens a system dialog. A second call while one is open would throw, so it is ignored. */
-export function ignoreWhileOpen<Argument, Result>(
+/** Wraps a function that opens a system dialog. While one is open, a call goes to `handleOverlap` instead. */
+export function allowOneAtATime<Argument, Result>(
   openDialog: (argument: Argument) => Promise<Result>,
-  ignoredResult: Result,
+  handleOverlap: () => Result,
 ): (argument: Argument) => Promise<Result> {
   let isOpen = false;
   return async (argument) => {
-    if (isOpen) return ignoredResult;
+    if (isOpen) return handleOverlap();
     isOpen = true;
     try {
       return await openDialog(argument);

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { FilePicker, PickedFile } from '../pickers';
-import { ignoreWhileOpen } from './exclusiveDialog';
+import { allowOneAtATime } from './exclusiveDialog';
 
 async function pickFile(mimeTypes: readonly string[]): Promise<PickedFile | null> {
   const { assets } = await getDocumentAsync({ type: [...mimeTypes], copyToCacheDirectory: true, base64: false });
@@ -8,4 +8,4 @@ async function pickFile(mimeTypes: readonly string[]): Promise<PickedFile | null
   return asset ? { uri: asset.uri, name: asset.name } : null;
 }
 
-export const expoFilePicker: FilePicker = { pickFile: ignoreWhileOpen(pickFile, null) };
+export const expoFilePicker: FilePicker = { pickFile: allowOneAtATime(pickFile, () => null) };

@@ -7,6 +7,12 @@ function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+export function getTemporaryFile(fileName: string): File {
+  const file = new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, fileName);
+  file.parentDirectory.create({ idempotent: true });
+  return file;
+}
+
 export const expoFiles: FileStore = {
   async storeFile(sourceUri, path) {
     const destination = new File(Paths.document, path);
@@ -44,8 +50,8 @@ export const expoFiles: FileStore = {
   createUploadPart: async ({ uri, name, mime }) => ({ uri, name, type: mime }) as unknown as Blob,
 
   async createTemporaryFile(fileName) {
-    const file = new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, fileName);
-    file.create({ intermediates: true, overwrite: true });
+    const file = getTemporaryFile(fileName);
+    file.create({ overwrite: true });
     const handle = file.open(FileMode.WriteOnly);
     return {
       write: (bytes) => handle.writeBytes(bytes),

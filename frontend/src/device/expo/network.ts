@@ -10,7 +10,13 @@ export const expoNetwork: NetworkMonitor = {
   isOnline: async () => isConnected(await getNetworkStateAsync()),
 
   onChange(listener) {
-    const subscription = addNetworkStateListener((state) => listener(isConnected(state)));
+    // Android also reports each change of bandwidth, which is not a reconnect.
+    let wasConnected: boolean | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      if (isConnected(state) === wasConnected) return;
+      wasConnected = isConnected(state);
+      listener(wasConnected);
+    });
     return () => subscription.remove();
   },
 };

@@ -5,8 +5,9 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { AppError } from '../../utils/appError';
 import type { Photos, PhotoSource } from '../pickers';
-import { ignoreWhileOpen } from './exclusiveDialog';
+import { allowOneAtATime } from './exclusiveDialog';
 
 const JPEG_QUALITY = 0.75;
 
@@ -18,7 +19,10 @@ async function pickPhoto(source: PhotoSource): Promise<string | null> {
 
 export const expoPhotos: Photos = {
   requestCameraPermission: async () => (await requestCameraPermissionsAsync()).granted,
-  pickPhoto: ignoreWhileOpen(pickPhoto, null),
+  // When Android destroys the activity behind the camera, the pick never settles and the library refuses all later ones.
+  pickPhoto: allowOneAtATime(pickPhoto, () => {
+    throw new AppError('picker_busy');
+  }),
 
   async getPendingPhoto() {
     const result = await getPendingResultAsync();

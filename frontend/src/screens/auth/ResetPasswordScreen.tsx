@@ -2,10 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { resetConfirmationSchema } from '@hubmile/core/account/auth';
 import { useForm } from 'react-hook-form';
 import { AppText } from '../../components/base/AppText';
+import { Banner } from '../../components/base/Banner';
 import { PasswordField } from '../../components/fields/PasswordField';
 import { ServerForm } from '../../components/fields/ServerForm';
 import { Screen, ScrollBody } from '../../components/layout/Screen';
-import { useServices, useToast } from '../../hooks/useApp';
+import { useHasOpenShift, useServices, useToast } from '../../hooks/useApp';
 import { useLocale } from '../../hooks/useLocale';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -15,6 +16,7 @@ export function ResetPasswordScreen({ route, navigation }: ScreenProps<'ResetPas
   const { t } = useLocale();
   const { session } = useServices();
   const showToast = useToast();
+  const hasOpenShift = useHasOpenShift();
   const { control, handleSubmit } = useForm({ defaultValues: { password: '' }, resolver: zodResolver(formSchema) });
 
   const savePassword = handleSubmit(async ({ password }) => {
@@ -29,6 +31,7 @@ export function ResetPasswordScreen({ route, navigation }: ScreenProps<'ResetPas
     <Screen title={t('auth.newPassword')}>
       <ScrollBody>
         <AppText color="textMuted">{t('auth.resetHint')}</AppText>
+        {hasOpenShift && <Banner tone="warning" message={t('auth.resetEndsShift')} />}
         <ServerForm submitLabel={t('auth.savePassword')} onSubmit={savePassword}>
           {(submitForm) => (
             <PasswordField

@@ -14,7 +14,7 @@ import { PasswordField } from '../../components/fields/PasswordField';
 import { ServerForm } from '../../components/fields/ServerForm';
 import { Screen, ScrollBody } from '../../components/layout/Screen';
 import { Column, Row } from '../../components/layout/Stack';
-import { useApp } from '../../hooks/useApp';
+import { useApp, useHasOpenShift } from '../../hooks/useApp';
 import { useLocale } from '../../hooks/useLocale';
 import type { ScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
@@ -25,7 +25,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useLocale();
   const { services, stores } = useApp();
   const endReason = useStore(stores.session, (state) => state.endReason);
-  const hasOpenShift = useStore(stores.settings, (state) => Boolean(state.settings?.recordingUserId));
+  const hasOpenShift = useHasOpenShift();
   const { control, handleSubmit, getValues, setFocus } = useForm({
     defaultValues: { email: '', password: '' },
     resolver: zodResolver(signInSchema),

@@ -13,9 +13,11 @@ import {
   addAttachment,
   listAttachments,
   saveAttachments,
+  selectReceipt,
   type DocumentParent,
 } from '../../db/repositories/documentRepository';
-import { useAccount, useToast } from '../../hooks/useApp';
+import { reviseExpense } from '../../db/repositories/requestRepository';
+import { useAccount, useConfirmation, useToast } from '../../hooks/useApp';
 import { useLocale } from '../../hooks/useLocale';
 import { useStagedFileCleanup } from '../../hooks/useStagedFileCleanup';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -26,6 +28,7 @@ export function ImportDocumentScreen() {
   const { t } = useLocale();
   const { database, records } = useAccount();
   const showToast = useToast();
+  const requestConfirmation = useConfirmation();
   const confirmEdit = useWithdrawalWarning();
   const documentImport = useDocumentImport();
   const { attachment } = documentImport;
@@ -38,15 +41,26 @@ export function ImportDocumentScreen() {
   useStagedFileCleanup(attachment ? [attachment] : []);
   const ParentField = parentType === 'load' ? LoadField : ExpenseField;
 
+  async function confirmNewReceipt(expenseId: string): Promise<boolean> {
+    const currentReceipt = selectReceipt(await database.read((db) => listAttachments(db, [expenseId])));
+    const replacement = {
+      title: t('documents.replaceTitle'),
+      message: t('documents.removeWarning'),
+      confirmLabel: t('documents.replace'),
+      isDestructive: true,
+    };
+    if (currentReceipt && !(await requestConfirmation(replacement))) return false;
+    return confirmEdit(expenseId);
+  }
+
   async function attachDocument(): Promise<void> {
     const isReceipt = parentType === 'expense' && usesAsReceipt;
-    if (!attachment || !parentId || (isReceipt && !(await confirmEdit(parentId)))) return;
+    if (!attachment || !parentId || (isReceipt && !(await confirmNewReceipt(parentId)))) return;
     await database.write(async (db) => {
       const previous = await listAttachments(db, [parentId]);
       const next = addAttachment(previous, { ...attachment, role: isReceipt ? 'receipt' : 'attachment' });
       await saveAttachments(db, records, { parentType, parentId }, { previous, next });
-      // A new receipt counts as an edit of its expense.
-      if (isReceipt) await records.updateRecord(db, 'expense', parentId, {});
+      if (isReceipt) await reviseExpense(db, records, parentId);
     });
     showToast({ tone: 'success', message: t('documents.attached') });
     documentImport.sendIfRequested();

@@ -51,7 +51,7 @@ export function ExpenseFields({ form, values, focusesAmount, clearSuggestion }: 
           inputMode="decimal"
           autoFocus={focusesAmount}
         />
-        <DateField label={t('common.date')} value={values.date} onChange={changeDate} />
+        <DateField refusesFuture label={t('common.date')} value={values.date} onChange={changeDate} />
       </Grid>
       <Grid>
         {isFuel && <VolumeField form={form} values={values} />}

@@ -14,14 +14,14 @@ import { NoMatches } from '../../components/states/NoMatches';
 import { NoRecords } from '../../components/states/NoRecords';
 import type { Executor } from '../../db/database';
 import { countExpenses, listExpenses, sumExpensesByMonth } from '../../db/repositories/expenseRepository';
-import { addRequestStatuses } from '../../db/repositories/requestRepository';
+import { addLatestRequests } from '../../db/repositories/requestRepository';
 import { useListLimit } from '../../hooks/useListLimit';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useLocale } from '../../hooks/useLocale';
 import { MonthTotals } from './MonthTotals';
 
 async function readExpenseList(db: Executor, category: ExpenseCategory | null, limit: number) {
-  const page = await addRequestStatuses(db, await listExpenses(db, category, limit));
+  const page = await addLatestRequests(db, await listExpenses(db, category, limit));
   const months = page.map((expense) => getMonthOfDate(expense.date));
   // Totals cover whole months, including the rows that have not been scrolled to.
   const totals =
@@ -78,6 +78,8 @@ export function ExpensesScreen() {
       <AsyncContent value={list}>
         {({ page, totals }) => (
           <GroupedList
+            // A new filter starts at the top.
+            key={category}
             items={page}
             getGroup={(expense) => getMonthOfDate(expense.date)}
             renderHeading={(month, { isFirst }) => (

@@ -34,6 +34,8 @@ export function ReceiptCard({ attachments, onChange, wasRestored, saveDraft }: R
   async function takePhoto(source: PhotoSource): Promise<void> {
     await saveDraft();
     await attachPhoto(await pickPhoto(device, source));
+    // Again, because the paper receipt may be thrown away before the expense is saved.
+    await saveDraft();
   }
 
   const { runAction } = useAction(async () => attachPhoto(await device.photos.getPendingPhoto()));

@@ -30,7 +30,12 @@ export function ReimbursementCard({ latestRequest, hasChanges, value, onChange }
           title={t('requests.detailTitle')}
           hint={joinDetails(formatMoney(latestRequest.amountCents), latestRequest.reason)}
           badge={<RequestStatusBadge status={latestRequest.status} />}
-          onPress={() => navigation.navigate('RequestDetail', { requestId: latestRequest.id }, { pop: true })}
+          // A waiting request is cancelled with the switch below.
+          onPress={
+            status === 'waiting'
+              ? undefined
+              : () => navigation.navigate('RequestDetail', { requestId: latestRequest.id }, { pop: true })
+          }
         />
       )}
       {canRequest && (

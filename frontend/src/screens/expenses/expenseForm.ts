@@ -21,6 +21,7 @@ import { deleteOutboxEntryOfExpense, enqueueRequest, findLatestRequest } from '.
 import { findLastUnitNumber, listOpenShifts } from '../../db/repositories/shiftRepository';
 import type { StackRoutes } from '../../navigation/routes';
 import type { Account } from '../../services/account/openAccount';
+import { mergeEdits } from '../../utils/mergeEdits';
 
 const VOLUME_SCHEMAS = {
   gallons: gallonsTextSchema.pipe(gallonsSchema.nullable()),
@@ -67,7 +68,7 @@ async function readNewExpenseDefaults(
   db: Executor,
   { device }: Account,
   loadId: string | undefined,
-): Promise<Omit<ExpenseData, 'amountCents' | 'reviewed'>> {
+): Promise<Omit<ExpenseData, 'amountCents' | 'reviewed' | 'revision'>> {
   const [openShift] = await listOpenShifts(db);
   return {
     date: toCalendarDate(device.trackingClock.now()),
@@ -114,9 +115,10 @@ export function saveExpense(
   const { fleetId } = profile.store.getState();
   return database.write(async (db) => {
     const stored = await findRecord(db, 'expense', id);
+    const fields = stored ? mergeEdits(stored, expenseFormSchema.safeParse(savedValues).data ?? {}, output) : output;
     const iftaFields = ['date', 'category', 'fuelKind', 'jurisdiction', 'gallons'] as const;
-    const reviewed = stored?.reviewed === true && iftaFields.every((field) => stored[field] === output[field]);
-    await records.saveRecords(db, 'expense', [{ ...output, id, reviewed }]);
+    const reviewed = stored?.reviewed === true && iftaFields.every((field) => stored[field] === fields[field]);
+    await records.saveRecords(db, 'expense', [{ ...fields, id, reviewed, revision: (stored?.revision ?? 0) + 1 }]);
     await saveAttachments(
       db,
       records,

@@ -18,12 +18,12 @@ import { buildSafeFileName } from '../../services/files/fileNames';
 import { writeTemporaryFile } from '../../services/files/temporaryFiles';
 import { AppError } from '../../utils/appError';
 
-function ReceiptButton({ request: { id, hasReceipt, receiptRemoteId } }: { request: ReimbursementRequest }) {
+function ReceiptButton({ request: { id, receiptDocumentId, receiptRemoteId } }: { request: ReimbursementRequest }) {
   const { t } = useLocale();
   const { device, send } = useAccount();
   const [file, setFile] = useState<FileReference | null>(null);
   if (!receiptRemoteId) {
-    return hasReceipt ? (
+    return receiptDocumentId ? (
       <Badge icon="cloud-upload" tone="info" label={t('fleet.receiptOutstanding')} />
     ) : (
       <Badge icon="remove-circle" tone="neutral" label={t('fleet.noReceipt')} />

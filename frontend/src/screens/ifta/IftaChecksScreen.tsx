@@ -12,7 +12,7 @@ import { NoRecords } from '../../components/states/NoRecords';
 import type { Executor } from '../../db/database';
 import { listExpensesInRange } from '../../db/repositories/expenseRepository';
 import { readFiling } from '../../db/repositories/iftaRepository';
-import { addRequestStatuses } from '../../db/repositories/requestRepository';
+import { addLatestRequests } from '../../db/repositories/requestRepository';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useLocale } from '../../hooks/useLocale';
 import type { ScreenProps } from '../../navigation/routes';
@@ -23,7 +23,7 @@ import { MpgWarning } from './MpgWarning';
 async function readChecks(db: Executor, quarter: Quarter) {
   const quarterExpenses = await listExpensesInRange(db, getQuarterRange(quarter));
   const reviewedFuel = quarterExpenses.filter((expense) => expense.reviewed && isUncountedFuel(expense));
-  return { filing: await readFiling(db, quarter), reviewedFuel: await addRequestStatuses(db, reviewedFuel) };
+  return { filing: await readFiling(db, quarter), reviewedFuel: await addLatestRequests(db, reviewedFuel) };
 }
 
 export function IftaChecksScreen({ route }: ScreenProps<'IftaChecks'>) {

@@ -22,7 +22,7 @@ import { findRecord } from '../../db/recordTables';
 import { listAttachments } from '../../db/repositories/documentRepository';
 import { sumLoadCostCents } from '../../db/repositories/earningsRepository';
 import { listExpensesOfLoad } from '../../db/repositories/expenseRepository';
-import { addRequestStatuses } from '../../db/repositories/requestRepository';
+import { addLatestRequests } from '../../db/repositories/requestRepository';
 import { listShiftsOfLoad } from '../../db/repositories/shiftRepository';
 import { useUser } from '../../hooks/useApp';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
@@ -40,7 +40,7 @@ async function readLoadDetail(db: Executor, loadId: string) {
   return {
     load,
     linkedShifts,
-    linkedExpenses: await addRequestStatuses(db, await listExpensesOfLoad(db, loadId)),
+    linkedExpenses: await addLatestRequests(db, await listExpensesOfLoad(db, loadId)),
     attachments: await listAttachments(db, [loadId]),
     earnings: computeEarnings([{ revenueCents, costCents: await sumLoadCostCents(db, loadId), miles }]),
   };

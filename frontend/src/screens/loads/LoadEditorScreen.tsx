@@ -20,7 +20,7 @@ import { useRecordEditor } from '../../hooks/useRecordEditor';
 import type { ScreenProps } from '../../navigation/routes';
 import { BrokerSuggestions } from './BrokerSuggestions';
 import { loadFormSchema, readLoadSource, saveLoad, type LoadFormValues } from './loadForm';
-import { StopsEditor } from './StopsEditor';
+import { StopListError, StopsEditor } from './StopsEditor';
 
 function LoadEditor({ source }: { source: EditorSource<LoadFormValues> }) {
   const { t } = useLocale();
@@ -42,6 +42,7 @@ function LoadEditor({ source }: { source: EditorSource<LoadFormValues> }) {
 
   return (
     <>
+      <StopListError form={form} />
       <ScrollBody>
         {source.draftValues && <Banner tone="info" message={t('common.draftRestored')} />}
         <FormTextField control={control} name="broker" label={t('loads.broker')} autoCapitalize="words" />

@@ -87,6 +87,8 @@ export function LoadsScreen() {
       <AsyncContent value={list}>
         {({ page }) => (
           <RecordList
+            // A new filter starts at the top.
+            key={`${status}:${searchText !== ''}`}
             data={page}
             renderItem={({ item }) => <LoadListItem load={item} />}
             ItemSeparatorComponent={CardSeparator}

@@ -12,21 +12,35 @@ import { DateField } from '../../components/fields/DateField';
 import { SegmentedControl } from '../../components/fields/SegmentedControl';
 import { FormTextField } from '../../components/fields/TextField';
 import { Card } from '../../components/layout/Card';
+import { Toolbar } from '../../components/layout/Screen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Row } from '../../components/layout/Stack';
-import { useServices } from '../../hooks/useApp';
+import { useConfirmation, useServices } from '../../hooks/useApp';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { SPACING } from '../../theme/tokens';
 import { createBlankStop, type LoadForm } from './loadForm';
 
+/** Shown above the form, because the list itself may be scrolled out of view. */
+export function StopListError({ form: { control } }: { form: LoadForm }) {
+  const { describeValidationCode } = useLocale();
+  const { errors } = useFormState({ control, name: 'stops' });
+  const errorCode = errors.stops?.root?.message ?? errors.stops?.message;
+  return (
+    errorCode !== undefined && (
+      <Toolbar>
+        <Banner tone="danger" message={describeValidationCode(errorCode)} />
+      </Toolbar>
+    )
+  );
+}
+
 export function StopsEditor({ form: { control, getValues, setValue } }: { form: LoadForm }) {
-  const { t, describeValidationCode } = useLocale();
+  const { t } = useLocale();
   const { createUuid } = useServices().device;
   const today = useToday();
+  const requestConfirmation = useConfirmation();
   const { fields, append, remove, swap } = useFieldArray({ control, name: 'stops', keyName: 'fieldKey' });
-  const { errors } = useFormState({ control, name: 'stops' });
-  const listErrorCode = errors.stops?.root?.message ?? errors.stops?.message;
 
   function addStop(): void {
     const stops = getValues('stops');
@@ -35,8 +49,20 @@ export function StopsEditor({ form: { control, getValues, setValue } }: { form: 
   }
 
   function toggleDone(index: number): void {
-    setValue(`stops.${index}.done`, !getValues(`stops.${index}.done`));
-    setValue('status', deriveLoadStatus(getValues('status'), getValues('stops')));
+    const isDone = !getValues(`stops.${index}.done`);
+    setValue(`stops.${index}.done`, isDone);
+    setValue('status', deriveLoadStatus(getValues('status'), getValues('stops'), isDone));
+  }
+
+  async function removeStop(index: number): Promise<void> {
+    const address = getValues(`stops.${index}.address`);
+    const confirmation = {
+      title: t('loads.removeStop'),
+      message: address,
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    };
+    if (address === '' || (await requestConfirmation(confirmation))) remove(index);
   }
 
   return (
@@ -50,7 +76,7 @@ export function StopsEditor({ form: { control, getValues, setValue } }: { form: 
           onPress={addStop}
         />
       </SectionHeader>
-      {listErrorCode !== undefined && <Banner tone="danger" message={describeValidationCode(listErrorCode)} />}
+
       {fields.length >= MAX_STOPS_PER_LOAD && <Banner tone="info" message={t('validation.too_many_stops')} />}
       {fields.map(({ fieldKey }, index) => (
         <Card key={fieldKey} role="group" aria-label={t('loads.stopNumbered', { number: index + 1 })}>
@@ -107,7 +133,7 @@ export function StopsEditor({ form: { control, getValues, setValue } }: { form: 
               icon="trash-outline"
               color="danger"
               label={t('loads.removeStop')}
-              onPress={() => remove(index)}
+              onPress={() => removeStop(index)}
             />
           </Row>
         </Card>

@@ -9,6 +9,7 @@ import { findRecord } from '../../db/recordTables';
 import { listAttachments, saveAttachments, type Attachment } from '../../db/repositories/documentRepository';
 import { readEditorSource, type EditorSource } from '../../db/repositories/draftRepository';
 import type { Account } from '../../services/account/openAccount';
+import { mergeEdits } from '../../utils/mergeEdits';
 
 const DEFAULT_APPOINTMENT_TIME = '08:00';
 
@@ -60,6 +61,11 @@ export async function readLoadSource(
   });
 }
 
+function clearOutdatedPin(stop: Stop, savedValues: LoadFormValues): Stop {
+  const hasSameAddress = savedValues.stops.some(({ id, address }) => id === stop.id && address === stop.address);
+  return hasSameAddress ? stop : { ...stop, lat: null, lng: null };
+}
+
 export function saveLoad(
   { database, records, profile }: Account,
   id: string,
@@ -67,6 +73,12 @@ export function saveLoad(
   savedValues: LoadFormValues,
 ): Promise<void> {
   const fleetId = isShared ? profile.store.getState().fleetId : null;
+  const initial = { ...savedValues, rateCents: amountTextSchema.parse(savedValues.rate) ?? 0 };
+  const edited = {
+    ...fields,
+    stops: fields.stops.map((stop) => clearOutdatedPin(stop, savedValues)),
+    rateCents: rate ?? 0,
+  };
   return database.write(async (db) => {
     const stored = await findRecord(db, 'load', id);
     const createdAt = stored?.createdAt ?? (await records.getCorrectedTime(db));
@@ -75,7 +87,9 @@ export function saveLoad(
       stored && isShared === savedValues.isShared
         ? pick(stored, ['sharedWithFleet', 'fleetId'])
         : { sharedWithFleet: fleetId !== null, fleetId };
-    await records.saveRecords(db, 'load', [{ ...fields, ...sharing, id, rateCents: rate ?? 0, createdAt }]);
+    await records.saveRecords(db, 'load', [
+      { ...(stored ? mergeEdits(stored, initial, edited) : edited), ...sharing, id, createdAt },
+    ]);
     await saveAttachments(
       db,
       records,

@@ -9,7 +9,7 @@ import { Footer, Screen, ScrollBody } from '../../components/layout/Screen';
 import { Row } from '../../components/layout/Stack';
 import type { Executor } from '../../db/database';
 import { findRecord } from '../../db/recordTables';
-import { listDriverRequests } from '../../db/repositories/requestRepository';
+import { listDriverRequests, listOutstandingUploads } from '../../db/repositories/requestRepository';
 import { listRefusedStamps } from '../../db/repositories/syncRepository';
 import { useAccount } from '../../hooks/useApp';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
@@ -50,19 +50,20 @@ async function describeRecord(
 }
 
 async function listRefusedRecords(db: Executor): Promise<RefusedRecord[]> {
-  const refusedRecords = (await listDriverRequests(db, { limit: 0 })).flatMap(
-    ({ id, errorCode, vendor }): RefusedRecord[] =>
-      errorCode
-        ? [
-            {
-              id,
-              type: 'request',
-              errorCode,
-              name: vendor,
-              route: { name: 'RequestDetail', params: { requestId: id } },
-            },
-          ]
-        : [],
+  const unsentRequests = await listDriverRequests(db, { limit: 0 });
+  const uploads = (await listOutstandingUploads(db)).map((upload) => ({ ...upload, id: upload.requestId }));
+  const refusedRecords = [...unsentRequests, ...uploads].flatMap(({ id, errorCode, vendor }): RefusedRecord[] =>
+    errorCode
+      ? [
+          {
+            id,
+            type: 'request',
+            errorCode,
+            name: vendor,
+            route: { name: 'RequestDetail', params: { requestId: id } },
+          },
+        ]
+      : [],
   );
   for (const { id, type, errorCode } of await listRefusedStamps(db, MAX_LISTED_RECORDS)) {
     if (errorCode) refusedRecords.push({ id, type, errorCode, ...(await describeRecord(db, type, id)) });

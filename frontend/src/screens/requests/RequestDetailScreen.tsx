@@ -12,6 +12,7 @@ import { findRecord } from '../../db/recordTables';
 import {
   deleteOutboxEntryOfExpense,
   listDriverRequests,
+  reviseExpense,
   type DriverRequest,
 } from '../../db/repositories/requestRepository';
 import { useAccount, useConfirmation } from '../../hooks/useApp';
@@ -40,8 +41,8 @@ function RequestDetail({ request, hasExpense }: { request: DriverRequest; hasExp
     if (!(await requestConfirmation(confirmation))) return;
     await database.write(async (db) => {
       await deleteOutboxEntryOfExpense(db, expenseId);
-      // The server may hold the request although its response was lost. Rewriting the expense withdraws it there.
-      if (status === 'waiting') await records.updateRecord(db, 'expense', expenseId, {});
+      // The server may hold the request although its response was lost.
+      if (status === 'waiting') await reviseExpense(db, records, expenseId);
     });
     navigation.goBack();
   }
@@ -52,7 +53,7 @@ function RequestDetail({ request, hasExpense }: { request: DriverRequest; hasExp
     <ScrollBody>
       <RequestCard request={request} title={getExpenseTitle(request)} />
       {status === 'waiting' && <Banner tone="info" message={t('requests.waitingHint')} />}
-      {request.hasReceipt === true && !request.receiptRemoteId && (
+      {Boolean(request.receiptDocumentId) && !request.receiptRemoteId && (
         <Banner tone="info" message={t('requests.receiptUploading')} />
       )}
       {status === 'refused' && (

@@ -11,7 +11,10 @@ export function LocationRefusalBanner({ refusal }: { refusal: LocationRefusal })
       tone="danger"
       icon="location"
       message={t(`shift.refusal.${refusal}`)}
-      action={{ label: t('shift.openSettings'), onPress: () => links.openAppSettings() }}
+      action={{
+        label: t('shift.openSettings'),
+        onPress: () => links.openSettings(refusal === 'services_off' ? 'location' : 'app'),
+      }}
     />
   );
 }

@@ -30,7 +30,7 @@ export function StartShiftCard({ lastUnitNumber }: { lastUnitNumber: string }) {
   const { device, tracking, notifier } = useServices();
   const requestConfirmation = useConfirmation();
   const [refusal, setRefusal] = useState<LocationRefusal | null>(null);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, getValues } = useForm({
     defaultValues: { unitNumber: lastUnitNumber, startOdo: '', loadId: null },
     resolver: zodResolver(formSchema),
   });
@@ -75,7 +75,7 @@ export function StartShiftCard({ lastUnitNumber }: { lastUnitNumber: string }) {
         <Button
           variant="ghost"
           label={t('shift.enterOdometer')}
-          onPress={() => navigation.navigate('OdometerEntry', {})}
+          onPress={() => navigation.navigate('OdometerEntry', { typedValues: getValues() })}
         />
       </Column>
     </Card>

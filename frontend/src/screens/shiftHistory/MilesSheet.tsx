@@ -5,6 +5,7 @@ import {
   adjustMiles,
   assignPendingMiles,
   DISPLAY_TOLERANCE_MILES,
+  removeJurisdiction,
   undoAdjustment,
   type ShiftMiles,
 } from '@hubmile/core/mileage/shiftMiles';
@@ -58,7 +59,7 @@ export function MilesSheet({ shift, edit, onClose }: { shift: Shift; edit: Miles
   });
 
   async function changeMiles(change: (rows: JurisdictionMiles[]) => ShiftMiles): Promise<void> {
-    await updateShift((current) => change(current.miles));
+    await updateShift((current) => ({ ...change(current.miles), reviewed: false }));
     onClose();
   }
 
@@ -102,7 +103,7 @@ export function MilesSheet({ shift, edit, onClose }: { shift: Shift; edit: Miles
               grows
               icon="trash-outline"
               label={t('common.remove')}
-              onPress={() => changeMiles((rows) => adjustMiles(rows, fixedJurisdiction, 0))}
+              onPress={() => changeMiles((rows) => removeJurisdiction(rows, fixedJurisdiction))}
             />
           )}
         </Row>

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { splitOdometerMiles } from '@hubmile/core/mileage/odometerSplit';
 import { getJurisdictionMiles } from '@hubmile/core/mileage/shiftMiles';
 import { getOdometerMiles } from '@hubmile/core/records/shift';
+import { isEqual, pick } from 'es-toolkit';
 import { useCallback, useState } from 'react';
 import { Controller, useFieldArray, useForm, useWatch, type Control } from 'react-hook-form';
 import { AppText } from '../../components/base/AppText';
@@ -32,6 +33,8 @@ import {
   type OdometerFormOutput,
   type OdometerFormValues,
 } from './shiftForms';
+
+const DISTANCE_FIELDS = ['startOdo', 'endOdo', 'split'] as const;
 
 function SplitEditor({ control }: { control: Control<OdometerFormValues, unknown, OdometerFormOutput> }) {
   const { t, formatDistance } = useLocale();
@@ -96,13 +99,20 @@ function OdometerForm({ shiftId, defaultValues }: { shiftId: string | undefined;
   const { device, database, records } = useAccount();
   const deviceId = useDeviceId();
   const [id] = useState(() => shiftId ?? device.createUuid());
-  const { control, handleSubmit, formState } = useForm({ defaultValues, resolver: zodResolver(odometerFormSchema) });
+  const { control, handleSubmit, getValues, formState } = useForm({
+    defaultValues,
+    resolver: zodResolver(odometerFormSchema),
+  });
   const leaveScreen = useUnsavedChangesGuard(formState.isDirty);
 
   const saveShift = handleSubmit(async (values) => {
     await database.write(async (db) => {
-      const data = buildManualShift(values, await findRecord(db, 'shift', id), deviceId, device.trackingClock.now());
-      await records.saveRecords(db, 'shift', [{ ...data, id }]);
+      const previous = await findRecord(db, 'shift', id);
+      const data = buildManualShift(values, previous, deviceId, device.trackingClock.now());
+      // Untouched readings and split keep the stored miles, with their adjustments.
+      const hasSameDistances = DISTANCE_FIELDS.every((field) => isEqual(getValues(field), defaultValues[field]));
+      const keptMiles = previous && hasSameDistances && pick(previous, ['miles', 'totalMiles', 'reviewed']);
+      await records.saveRecords(db, 'shift', [{ ...data, ...keptMiles, id }]);
     });
     leaveScreen();
   });
@@ -114,7 +124,9 @@ function OdometerForm({ shiftId, defaultValues }: { shiftId: string | undefined;
           <Controller
             control={control}
             name="startDate"
-            render={({ field }) => <DateField label={t('common.date')} value={field.value} onChange={field.onChange} />}
+            render={({ field }) => (
+              <DateField refusesFuture label={t('common.date')} value={field.value} onChange={field.onChange} />
+            )}
           />
           <UnitNumberField control={control} name="unitNumber" />
         </Grid>
@@ -136,15 +148,14 @@ function OdometerForm({ shiftId, defaultValues }: { shiftId: string | undefined;
   );
 }
 
-export function OdometerEntryScreen({ route }: ScreenProps<'OdometerEntry'>) {
-  const { shiftId } = route.params;
+export function OdometerEntryScreen({ route: { params } }: ScreenProps<'OdometerEntry'>) {
   const { t } = useLocale();
   const today = useToday();
-  const values = useSnapshotQuery(useCallback((db) => readOdometerFormValues(db, shiftId, today), [shiftId, today]));
+  const values = useSnapshotQuery(useCallback((db) => readOdometerFormValues(db, params, today), [params, today]));
   return (
     <Screen title={t('history.odometerTitle')}>
       <AsyncContent value={values}>
-        {(defaultValues) => <OdometerForm shiftId={shiftId} defaultValues={defaultValues} />}
+        {(defaultValues) => <OdometerForm shiftId={params.shiftId} defaultValues={defaultValues} />}
       </AsyncContent>
     </Screen>
   );

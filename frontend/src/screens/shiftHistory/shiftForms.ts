@@ -1,14 +1,15 @@
 import { toCalendarDate, type CalendarDate } from '@hubmile/core/calendar/calendarDate';
 import { getRemainingMiles, splitOdometerMiles } from '@hubmile/core/mileage/odometerSplit';
-import { getJurisdictionMiles } from '@hubmile/core/mileage/shiftMiles';
 import { formatMilesText, milesTextSchema, requiredNumberSchema } from '@hubmile/core/numbers/typedNumbers';
 import { calendarDateSchema, jurisdictionSchema, optionalNameTextSchema } from '@hubmile/core/records/fields';
 import { getOdometerMiles, validateOdometerRange, type Shift, type ShiftData } from '@hubmile/core/records/shift';
 import { parseISO } from 'date-fns/parseISO';
+import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Executor } from '../../db/database';
 import { findRecord } from '../../db/recordTables';
 import { listEndedShifts } from '../../db/repositories/shiftRepository';
+import type { StackRoutes } from '../../navigation/routes';
 
 const readingFields = z.object({
   unitNumber: optionalNameTextSchema,
@@ -46,7 +47,7 @@ export function getReadingTexts({ unitNumber, startOdo, endOdo }: Pick<Shift, 'u
 
 export async function readOdometerFormValues(
   db: Executor,
-  shiftId: string | undefined,
+  { shiftId, typedValues }: StackRoutes['OdometerEntry'],
   today: CalendarDate,
 ): Promise<OdometerFormValues | null> {
   const blankEntry = { jurisdiction: null, miles: '' };
@@ -57,7 +58,7 @@ export async function readOdometerFormValues(
       startOdo: lastShift?.endOdo ?? null,
       endOdo: null,
     });
-    return { ...readings, startDate: today, loadId: null, split: [blankEntry] };
+    return { ...readings, startDate: today, loadId: null, ...pickBy(typedValues ?? {}, Boolean), split: [blankEntry] };
   }
   const shift = await findRecord(db, 'shift', shiftId);
   if (!shift) return null;
@@ -72,7 +73,7 @@ export async function readOdometerFormValues(
   };
 }
 
-/** `previous` is the stored shift, when one is edited. Its adjustment marks are kept while its miles stay the same. */
+/** `previous` is the stored shift, when one is edited. */
 export function buildManualShift(
   { split, ...fields }: OdometerFormOutput,
   previous: Shift | null,
@@ -80,9 +81,7 @@ export function buildManualShift(
   nowMs: number,
 ): ShiftData {
   const splitMiles = splitOdometerMiles(getOdometerMiles(fields.startOdo, fields.endOdo), split);
-  const hasSameMiles =
-    previous?.totalMiles === splitMiles.totalMiles &&
-    splitMiles.miles.every((row) => getJurisdictionMiles(previous.miles, row.jurisdiction) === row.miles);
+
   // The time only orders the shift within its day. Start and end are equal, so it never overlaps another shift.
   const entryTime =
     fields.startDate === toCalendarDate(nowMs) ? nowMs : parseISO(`${fields.startDate}T12:00`).getTime();
@@ -90,13 +89,14 @@ export function buildManualShift(
   return {
     ...fields,
     ...splitMiles,
-    ...(hasSameMiles && { miles: previous.miles }),
+
     state: 'ended',
     source: 'manual',
     startedAt,
     endedAt: startedAt,
     deviceId,
     hasGap: false,
+    endedRemotely: false,
     reviewed: false,
   };
 }

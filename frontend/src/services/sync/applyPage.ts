@@ -3,8 +3,10 @@ import type { Change, ChangeResult, SyncPage } from '@hubmile/core/sync/protocol
 import type { Executor } from '../../db/database';
 import { findRecord, findRecords } from '../../db/recordTables';
 import type { RecordWriter } from '../../db/recordWriter';
+import { deleteLocalAttachments } from '../../db/repositories/documentRepository';
 import { deleteOutboxEntries } from '../../db/repositories/requestRepository';
 import { mergeChanges, updateSentStamps } from '../../db/repositories/syncRepository';
+import { endRemoteShift } from '../tracking/shiftTransitions';
 
 export interface PageOutcome {
   /** Open shifts that must wait for another open shift to end. They stay dirty. */
@@ -51,6 +53,21 @@ async function takeKnownRequestStatuses(db: Executor, changes: Change[]): Promis
   ]);
 }
 
+/** "End it from here" loses to a later write of the open shift. It is applied again, on top of those miles. */
+async function reapplyLostEndings(
+  db: Executor,
+  records: RecordWriter,
+  sentChanges: Change[],
+  nowMs: number,
+): Promise<void> {
+  const endedIds = sentChanges
+    .filter((change) => change.type === 'shift' && change.data?.endedRemotely)
+    .map(({ id }) => id);
+  for (const shift of await findRecords(db, 'shift', endedIds)) {
+    if (shift.state !== 'ended') await endRemoteShift(db, records, shift.id, nowMs);
+  }
+}
+
 export async function applyPage(
   db: Executor,
   records: RecordWriter,
@@ -72,6 +89,12 @@ export async function applyPage(
     ...page.results.flatMap((result) => result.current ?? []),
     ...page.changes,
   ]);
+  await reapplyLostEndings(db, records, confirmedChanges, nowMs);
+  await deleteLocalAttachments(
+    db,
+    records,
+    mergedChanges.filter((change) => change.deleted).map(({ id }) => id),
+  );
   return {
     deferredIds,
     // A request seen for the first time is not a change, so a first sync announces nothing.

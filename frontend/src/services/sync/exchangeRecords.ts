@@ -1,4 +1,4 @@
-import { postSync } from '../../api/syncApi';
+import { postSync, SYNC_TIMEOUT_MS } from '../../api/syncApi';
 import { serverUserValue, syncStateValue } from '../../db/accountValues';
 import { listUnsentChanges, markAllUnsent } from '../../db/repositories/syncRepository';
 import type { AccountContext } from '../account/accountContext';
@@ -19,8 +19,12 @@ export async function exchangeRecords(
     const sentChanges = await database.read((db) => listUnsentChanges(db, deferredIds));
     if (!hasMoreToReceive && sentChanges.length === 0) return;
 
+    const sentAt = device.syncClock.now();
     const response = await postSync(send, { cursor: syncState.cursor, changes: sentChanges });
-    const clockOffsetMs = response.serverTime - device.syncClock.now();
+    const receivedAt = device.syncClock.now();
+    // A response that waited while the app was suspended says nothing about the clock.
+    const clockOffsetMs =
+      receivedAt - sentAt <= SYNC_TIMEOUT_MS ? response.serverTime - receivedAt : syncState.clockOffsetMs;
     if ('reset' in response) {
       await database.write(async (db) => {
         await markAllUnsent(db);

@@ -11,7 +11,7 @@ import type { DocumentService } from '../files/documentService';
 import type { LocalNotifier } from '../notifier';
 import type { TrackingService } from '../tracking/trackingService';
 import { exchangeRecords } from './exchangeRecords';
-import { createRequestSender } from './requestSender';
+import { submitRequests, uploadReceipts } from './requestSender';
 
 interface SyncStatus {
   isSyncing: boolean;
@@ -48,7 +48,7 @@ export async function loadSyncService(
     errorCode: null,
     consecutiveFailures: 0,
   }));
-  const requestSender = createRequestSender(context, documents);
+
   const enqueue = pLimit(1);
   let queuedRun: Promise<boolean> | null = null;
 
@@ -68,10 +68,12 @@ export async function loadSyncService(
       // Attempted whatever the system reports, because it can report "offline" on a working connection.
       await profile.sendProfileUpdate();
       await exchangeAndAnnounce();
-      if (await requestSender.submitRequests()) await exchangeAndAnnounce();
-      if (await requestSender.uploadReceipts()) await exchangeAndAnnounce();
+      if (await submitRequests(context)) await exchangeAndAnnounce();
+
       await runBestEffort(device, analytics.sendEvents());
       await runBestEffort(device, rates.refreshRecentRates());
+      // Last, because on a weak signal it is the slowest step and the likeliest to fail.
+      if (await uploadReceipts(context, documents)) await exchangeAndAnnounce();
       status.setState({ isSyncing: false, errorCode: null, consecutiveFailures: 0 });
       return true;
     } catch (error) {

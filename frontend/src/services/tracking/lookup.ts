@@ -35,12 +35,16 @@ async function finishRecording(db: Executor, shiftId: string): Promise<void> {
 
 /** Copies each recording's miles to its shift. Without a resolver, queued miles are copied as Pending. */
 export async function runLookup(
-  { db, records, nowMs }: TrackingTransaction,
+  { db, records, deviceId, nowMs }: TrackingTransaction,
   resolver: JurisdictionResolver | null,
 ): Promise<void> {
   for (const storedRecording of await listRecordings(db)) {
     const shift = await findRecord(db, 'shift', storedRecording.shiftId);
-    if (!shift) continue;
+    // A recording under another device id came from a backup, and is older than what that device has synced.
+    if (shift?.deviceId !== deviceId) {
+      await finishRecording(db, storedRecording.shiftId);
+      continue;
+    }
     const recording = resolver ? await resolveQueue(db, storedRecording, resolver) : storedRecording;
 
     const recordedMiles = buildShiftMiles(addMeasuredMiles(recording.resolvedMiles, null, recording.queuedMiles));
@@ -48,7 +52,8 @@ export async function runLookup(
       shift.miles.map((row) => createMeasuredRow(row.jurisdiction, row.measuredMiles ?? row.miles)),
     );
     // Another device may have ended and adjusted the shift. That stands unless this device measured something new.
-    if (!isEqual(recordedMiles, savedMiles)) await records.updateRecord(db, 'shift', shift.id, recordedMiles);
+    if (!isEqual(recordedMiles, savedMiles))
+      await records.updateRecord(db, 'shift', shift.id, { ...recordedMiles, endedRemotely: false });
 
     if (shift.state === 'ended' && recording.queuedMiles === 0) await finishRecording(db, shift.id);
     else await updateRecording(db, shift.id, { ...recording, lastLookupAt: nowMs });

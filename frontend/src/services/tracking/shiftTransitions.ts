@@ -83,11 +83,10 @@ export async function replaceShift(
 
 /** Ends another device's shift. If that device returns with later miles, its write wins over this one. */
 export function endRemoteShift(db: Executor, records: RecordWriter, shiftId: string, nowMs: number): Promise<void> {
-  return records.updateRecord(
-    db,
-    'shift',
-    shiftId,
-    { state: 'ended', endedAt: nowMs, hasGap: true },
-    { yieldsToOtherDevices: true },
-  );
+  return records.updateRecord(db, 'shift', shiftId, {
+    state: 'ended',
+    endedAt: nowMs,
+    hasGap: true,
+    endedRemotely: true,
+  });
 }

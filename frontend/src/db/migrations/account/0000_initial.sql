@@ -4,6 +4,11 @@ CREATE TABLE `analytics_events` (
 	`at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `failed_uploads` (
+	`request_id` text PRIMARY KEY NOT NULL,
+	`error_code` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `local_files` (
 	`document_id` text PRIMARY KEY NOT NULL,
 	`file_name` text NOT NULL
@@ -63,6 +68,7 @@ CREATE TABLE `expenses` (
 	`gallons` real,
 	`fuel_kind` text NOT NULL,
 	`note` text NOT NULL,
+	`revision` integer NOT NULL,
 	`load_id` text,
 	`unit_number` text,
 	`reviewed` integer NOT NULL
@@ -112,7 +118,7 @@ CREATE TABLE `requests` (
 	`vendor` text NOT NULL,
 	`note` text NOT NULL,
 	`amount_cents` integer NOT NULL,
-	`has_receipt` integer NOT NULL,
+	`receipt_document_id` text,
 	`receipt_remote_id` text,
 	`status` text NOT NULL,
 	`reason` text,
@@ -124,7 +130,7 @@ CREATE TABLE `requests` (
 --> statement-breakpoint
 CREATE INDEX `requests_expense` ON `requests` (`expense_id`);--> statement-breakpoint
 CREATE INDEX `requests_created` ON `requests` (`created_at`);--> statement-breakpoint
-CREATE INDEX `requests_receipt` ON `requests` (`has_receipt`,`receipt_remote_id`);--> statement-breakpoint
+CREATE INDEX `requests_receipt` ON `requests` (`receipt_remote_id`,`receipt_document_id`);--> statement-breakpoint
 CREATE TABLE `shifts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`state` text NOT NULL,
@@ -140,6 +146,7 @@ CREATE TABLE `shifts` (
 	`start_odo` real,
 	`end_odo` real,
 	`has_gap` integer NOT NULL,
+	`ended_remotely` integer NOT NULL,
 	`reviewed` integer NOT NULL
 );
 --> statement-breakpoint

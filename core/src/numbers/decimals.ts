@@ -4,3 +4,9 @@ import Big from 'big.js';
 export function sumDecimals(values: number[]): number {
   return values.reduce((total, value) => total.plus(value), new Big(0)).toNumber();
 }
+
+/** Rounds halves away from zero. */
+export function roundDecimal(value: Big | number, decimals = 0): number {
+  // Adding zero turns a negative zero, which would print as "-0.00", into zero.
+  return new Big(value).round(decimals).toNumber() + 0;
+}
