@@ -8,7 +8,7 @@ const AUDITED_SCHEMES = { en: 'light', ru: 'dark', es: null } as const;
 /** Navigates by translation key, so that one script visits the screens in every language. */
 export async function createTour(phone: Phone, language: Language) {
   const t = createI18n().getFixedT(language);
-  const matchStart = (key: string) => new RegExp(`^\\W*${t(key).replace(/[?()]/g, '\\$&')}`);
+  const matchStart = (key: string) => new RegExp(`^\\P{L}*${t(key).replace(/[?()]/g, '\\$&')}`, 'u');
   await phone.setSimulatorOption('Phone-sized', false);
 
   const tour = {

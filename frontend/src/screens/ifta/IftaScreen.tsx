@@ -76,14 +76,15 @@ export function IftaScreen() {
   const quarter = chosenQuarter ?? currentQuarter;
   const { year, quarterNumber } = splitQuarter(quarter);
   const overview = useLiveQuery(useCallback((db) => readQuarterSummary(db, quarter), [quarter]));
-  const { data } = overview;
+  // The previous result outlives a change of quarter, and must not show under the new quarter's name.
+  const data = overview.data?.quarter === quarter ? overview.data : undefined;
 
   const shareButton = data && data.summary.totalMiles + data.summary.totalGallons > 0 && (
     <Button
       variant="tinted"
       icon="share-outline"
       label={t('common.shareCsv')}
-      onPress={() => shareCsv(device, `hubmile-ifta-${data.quarter}.csv`, formatSummaryCsv(data.quarter, data.summary))}
+      onPress={() => shareCsv(device, `hubmile-ifta-${quarter}.csv`, formatSummaryCsv(quarter, data.summary))}
     />
   );
 
@@ -107,7 +108,7 @@ export function IftaScreen() {
           />
         </Row>
       </Toolbar>
-      <AsyncContent value={overview}>{(loaded) => <QuarterOverview {...loaded} />}</AsyncContent>
+      <AsyncContent value={{ ...overview, data }}>{(loaded) => <QuarterOverview {...loaded} />}</AsyncContent>
     </Screen>
   );
 }
