@@ -8,8 +8,7 @@ import { Button } from '../../components/base/Button';
 import { QuarterControl } from '../../components/fields/QuarterControl';
 import { YearField } from '../../components/fields/YearField';
 import { Figure, FigureRow } from '../../components/figures/Figure';
-import { HeroCard, RowGroup } from '../../components/layout/Card';
-import { ListRow } from '../../components/layout/ListRow';
+import { HeroCard } from '../../components/layout/Card';
 import { Screen, ScrollBody, Toolbar } from '../../components/layout/Screen';
 import { Column, Row } from '../../components/layout/Stack';
 import { AsyncContent } from '../../components/states/AsyncContent';
@@ -49,21 +48,22 @@ function QuarterOverview({ quarter, summary, hasQueuedPoints }: Awaited<ReturnTy
           </FigureRow>
         </HeroCard>
       )}
+      <Row align="stretch">
+        <Button variant="tinted" grows icon="checkmark-done" label={t('checks.title')} onPress={fixAction.onPress} />
+        <Button
+          variant="tinted"
+          grows
+          icon="document-text"
+          label={t('ifta.returnTitle')}
+          onPress={() => navigation.navigate('IftaReturn', { quarter })}
+        />
+      </Row>
       {uncountedFuelCount > 0 && (
         <Banner tone="warning" message={t('ifta.uncountedFuel', { count: uncountedFuelCount })} action={fixAction} />
       )}
       {(rows.length > 0 || totalMiles > 0) && (
         <SummaryTable summary={summary} pendingAction={hasQueuedPoints ? resolveAction : fixAction} />
       )}
-      <RowGroup>
-        <ListRow
-          icon="document-text"
-          title={t('ifta.returnTitle')}
-          hint={t('ifta.returnHint')}
-          onPress={() => navigation.navigate('IftaReturn', { quarter })}
-        />
-        <ListRow icon="checkmark-done" title={t('checks.title')} onPress={fixAction.onPress} />
-      </RowGroup>
     </ScrollBody>
   );
 }
