@@ -76,7 +76,7 @@ for (const language of LANGUAGES) {
       await phone.signIn(await server.signUp({ language }));
       for (const area of ['loads', 'expenses', 'ifta']) await visitTab(area, `empty-${area}`);
       await visitView('ifta.returnTitle', 'empty-return');
-      await visitView('checks.title', 'empty-checks');
+      await visitView('ifta.checksButton', 'empty-checks');
       await visitTab('more', 'empty-more');
       await visitView('fleet.title', 'empty-fleet', null);
       await visitView('fleet.create', 'create-fleet', 'common.cancel');
@@ -158,7 +158,7 @@ for (const language of LANGUAGES) {
       await visitTab('shift', 'shift-idle');
       await visitTab('ifta', 'ifta');
       await visitView('ifta.returnTitle', 'return-blocked');
-      await visitView('checks.title', 'checks', null);
+      await visitView('ifta.checksButton', 'checks', null);
       await visitView('checks.pending_miles.title', 'shift-flagged');
       await tapKeys('common.back');
 

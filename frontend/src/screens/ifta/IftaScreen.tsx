@@ -49,7 +49,13 @@ function QuarterOverview({ quarter, summary, hasQueuedPoints }: Awaited<ReturnTy
         </HeroCard>
       )}
       <Row align="stretch">
-        <Button variant="tinted" grows icon="checkmark-done" label={t('checks.title')} onPress={fixAction.onPress} />
+        <Button
+          variant="tinted"
+          grows
+          icon="checkmark-done"
+          label={t('ifta.checksButton')}
+          onPress={fixAction.onPress}
+        />
         <Button
           variant="tinted"
           grows
