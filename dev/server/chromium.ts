@@ -3,6 +3,20 @@ import { delimiter, join } from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Each new window would start a renderer for its address bar, which costs a second of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // This list replaces Playwright's own, so it repeats the features that make background requests or delay input.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export function getChromiumOptions(): { executablePath: string; args: string[] } {
   const candidates = (process.env.PATH ?? '')
     .split(delimiter)
@@ -17,6 +31,7 @@ export function getChromiumOptions(): { executablePath: string; args: string[] }
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-sync',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
     ],
   };
 }

@@ -48,12 +48,22 @@ test('the web page deletes an account', async ({ phone, server }) => {
   expect(await server.findTablesContaining(id)).toEqual([]);
 });
 
-test('a first sync shows progress and never looks like an empty account', async ({ phone, server }) => {
-  await phone.page.route('**/sync', () => undefined);
-  await phone.signIn(await server.signUp());
-  await phone.openTab('Loads');
-  await phone.expectText('Downloading your records');
-  await expect(phone.view).not.toContainText('No loads yet');
+test.describe('an unfinished first sync', () => {
+  test.beforeEach(async ({ phone, server }) => {
+    await phone.page.route('**/sync', () => undefined);
+    await phone.submitCredentials(await server.signUp());
+  });
+
+  test('shows progress and never looks like an empty account', async ({ phone }) => {
+    await phone.openTab('Loads');
+    await phone.expectText('Downloading your records');
+    await expect(phone.view).not.toContainText('No loads yet');
+  });
+
+  test('lets the driver add an expense', async ({ phone }) => {
+    await phone.addExpense({ Amount: '15', Vendor: 'Scale House' });
+    await expect(phone.getButton(/^Scale House/)).toBeVisible();
+  });
 });
 
 const SERVER_FAULTS = {

@@ -83,10 +83,18 @@ export function createPhone(page: Page, server: TestServer) {
       return readFile(await download.path());
     },
 
-    async signIn({ credentials }) {
+    async submitCredentials({ credentials }) {
       await phone.fillFields({ 'E-mail': credentials.email, Password: credentials.password });
       await phone.tapButton('Sign in');
       await expect(page.getByRole('tablist')).toBeVisible();
+    },
+
+    /** Signs in and waits for the end of the first sync. */
+    async signIn(user) {
+      const isLastSyncPage = async (response) =>
+        response.url().endsWith('/sync') && (await response.json()).hasMore === false;
+      await Promise.all([page.waitForResponse(isLastSyncPage), phone.submitCredentials(user)]);
+      await expect(view.getByRole('progressbar')).toHaveCount(0);
     },
 
     async signInAsNewUser() {
