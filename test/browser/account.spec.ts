@@ -113,7 +113,7 @@ test('a refused row is listed with its reason, and can be retried', async ({ pho
   await phone.openTab('More');
   await phone.tapButton(/Needs attention/);
   await phone.expectText(/Expense · Plaza.*The server refused a value/);
-  await inspectScreen(phone.view, 'en-sync-refused', 'light');
+  await inspectScreen(phone.view, 'sync-refused', 'en');
   await phone.page.unroute('**/sync');
   await phone.tapButton('Try again');
   await phone.expectText('Synced');

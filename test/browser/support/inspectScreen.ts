@@ -1,12 +1,20 @@
 import { join } from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
+import axe from 'axe-core';
+import { sortBy } from 'es-toolkit';
 
-const VIEWPORTS = [
-  { width: 1280, height: 800 },
+const PHONE_VIEWPORTS = [
   { width: 320, height: 664 },
   { width: 390, height: 868 },
 ];
+const ALL_VIEWPORTS = [...PHONE_VIEWPORTS, { width: 1280, height: 800 }];
+
+/** Contrast does not depend on the language, and longer words do not overflow a wide window. */
+const CHECKS_BY_LANGUAGE = {
+  en: { viewports: ALL_VIEWPORTS, auditedScheme: 'light' },
+  ru: { viewports: PHONE_VIEWPORTS, auditedScheme: 'dark' },
+  es: { viewports: PHONE_VIEWPORTS, auditedScheme: null },
+} as const;
 
 /** Runs in the page. Finds text that is cut off, broken inside a word, untranslated or too small to tap. */
 function findLayoutDefects(root: HTMLElement) {
@@ -54,11 +62,10 @@ function findLayoutDefects(root: HTMLElement) {
 }
 
 async function findAccessibilityViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .include('body')
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const violations = await page.evaluate(
+    async () => (await window.axe.run('body', { resultTypes: ['violations'] })).violations,
+  );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`));
@@ -71,15 +78,19 @@ function waitForLayout(page: Page) {
 }
 
 /**
- * Checks the layout of `view` at three widths, and its accessibility in `auditedScheme`.
- * With SCREENSHOT_DIRECTORY set, it also saves a picture of each width in both colour schemes.
+ * Checks the layout and accessibility of `view`.
+ * With SCREENSHOT_DIRECTORY set, it checks every width and saves a picture of each in both colour schemes.
  */
-export async function inspectScreen(view: Locator, name: string, auditedScheme: 'light' | 'dark' | null) {
+export async function inspectScreen(view: Locator, screenName: string, language: keyof typeof CHECKS_BY_LANGUAGE) {
   const page = view.page();
+  const name = `${language}-${screenName}`;
   const screenshotDirectory = process.env.SCREENSHOT_DIRECTORY;
+  const { viewports, auditedScheme } = CHECKS_BY_LANGUAGE[language];
   await expect(view.getByRole('progressbar')).toHaveCount(0);
 
-  for (const viewport of VIEWPORTS) {
+  // Resizing is the slow part, so the current width goes first.
+  const getWidthDifference = ({ width }) => Math.abs(width - page.viewportSize().width);
+  for (const viewport of sortBy(screenshotDirectory ? ALL_VIEWPORTS : viewports, [getWidthDifference])) {
     await page.setViewportSize(viewport);
     await waitForLayout(page);
     for (const area of [view, ...(await page.getByRole('tablist').all())]) {

@@ -3,8 +3,6 @@ import { createI18n } from '../../../frontend/src/i18n/createI18n';
 import { inspectScreen } from './inspectScreen';
 import type { Phone } from './phone';
 
-const AUDITED_SCHEMES = { en: 'light', ru: 'dark', es: null } as const;
-
 /** Navigates by translation key, so that one script visits the screens in every language. */
 export async function createTour(phone: Phone, language: Language) {
   const t = createI18n().getFixedT(language);
@@ -13,7 +11,7 @@ export async function createTour(phone: Phone, language: Language) {
 
   const tour = {
     t,
-    inspectView: (name: string) => inspectScreen(phone.view, `${language}-${name}`, AUDITED_SCHEMES[language]),
+    inspectView: (name: string) => inspectScreen(phone.view, name, language),
 
     async tapKeys(...keys: string[]) {
       for (const key of keys) await phone.tapButton(matchStart(key));

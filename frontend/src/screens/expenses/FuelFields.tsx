@@ -5,6 +5,7 @@ import { Icon } from '../../components/base/Icon';
 import { Touchable } from '../../components/base/Touchable';
 import { FormTextField } from '../../components/fields/TextField';
 import { useLocale } from '../../hooks/useLocale';
+import { joinDetails } from '../../i18n/formatters';
 import { SIZES } from '../../theme/tokens';
 import { getVolumeUnit, parseGallons, type ExpenseForm, type ExpenseFormValues } from './expenseForm';
 
@@ -18,7 +19,7 @@ export function VolumeField({ form, values }: { form: ExpenseForm; values: Expen
   const gallons = parseGallons(values).data;
   const unitToggle = (
     <Touchable
-      aria-label={t(`expenses.switchTo.${otherUnit}`)}
+      aria-label={joinDetails(t(`expenses.volumeUnit.${unit}`), t(`expenses.switchTo.${otherUnit}`))}
       style={styles.unitToggle}
       onPress={() => form.setValue('volumeUnit', otherUnit)}
     >
