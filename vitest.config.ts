@@ -6,7 +6,7 @@ export default defineConfig({
     include: ['{core,frontend,backend}/src/**/*.test.ts', 'frontend/*.test.ts', 'test/**/*.test.ts'],
     // These need React Native, so they run under jest-expo.
     exclude: ['**/*.jest.test.ts'],
-    maxWorkers: Math.min(4, availableParallelism()),
+    maxWorkers: Math.min(4, availableParallelism() + 1),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
